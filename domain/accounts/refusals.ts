@@ -1,0 +1,17 @@
+export type AccountsRefusalCode =
+  | 'birthDateInvalid'
+  | 'codeAttemptsExceeded'
+  | 'codeExpired'
+  | 'codeIncorrect'
+  | 'codeMalformed'
+  | 'consentLinkInvalid'
+  | 'consentNotPending'
+  | 'emailInvalid'
+  | 'guardianEmailIsOwn'
+  | 'guardianEmailLocked'
+  | 'guardianEmailRequired'
+  | 'mailFailed'
+  | 'managerUnderage'
+  | 'positionRequired'
+  | 'termsRequired'
+  | 'underage';

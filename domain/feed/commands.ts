@@ -1,0 +1,3 @@
+import type {CommandContracts} from '../command';
+
+export const feedCommands = {} as const satisfies CommandContracts;

@@ -1,0 +1,2 @@
+export const TERMS_VERSION = '2027-01-08';
+export const PRIVACY_NOTICE_VERSION = '2027-01-08';

@@ -1,0 +1,87 @@
+import {z} from 'zod/v3';
+import {PLAYER_ROLES} from '../accounts/types';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {MAX_NAME_LENGTH} from '../limits';
+import {citySchema} from '../locations';
+import {cursorSchema, dateSchema, emptySchema, idSchema} from '../schemas';
+import {MAX_DISTRICTS} from './alerts';
+import {matchDetailsSchema} from './details';
+import type {Match, MatchListItem, Responder} from './types';
+
+const playerAccess = {access: 'active', roles: PLAYER_ROLES} as const;
+const playerAction = {...playerAccess, result: declareResult()};
+
+const matchSchema = z.object({matchId: idSchema}).strict();
+const responseSchema = matchSchema.extend({playerId: idSchema});
+const matchWithDetailsSchema = matchDetailsSchema.extend({matchId: idSchema});
+const districtSchema = matchDetailsSchema.shape.district;
+
+const filterSchema = z
+  .object({
+    date: dateSchema,
+    city: citySchema,
+    districts: z.array(districtSchema).max(MAX_DISTRICTS).default([]),
+    neighbourhood: z.string().max(MAX_NAME_LENGTH).default(''),
+    isKeeperOnly: z.boolean().default(false),
+    includesFull: z.boolean().default(false),
+  })
+  .strict();
+
+export type MatchFilter = z.output<typeof filterSchema>;
+
+export const matchesCommands = {
+  /** `isCreated` is false for a replay, which changes nothing. */
+  createMatch: {
+    ...playerAccess,
+    input: matchWithDetailsSchema,
+    result: declareResult<{isCreated: boolean}>(),
+  },
+  editMatch: {...playerAction, input: matchWithDetailsSchema},
+  cancelMatch: {...playerAction, input: matchSchema},
+  repeatMatch: {
+    ...playerAccess,
+    input: matchSchema,
+    result: declareResult<{matchId: string}>(),
+  },
+  respondToMatch: {
+    ...playerAction,
+    input: matchSchema.extend({isKeeper: z.boolean().default(false)}),
+  },
+  withdrawResponse: {...playerAction, input: matchSchema},
+  confirmAttendance: {...playerAction, input: matchSchema},
+  approveResponse: {...playerAction, input: responseSchema},
+  /** Declines a pending response, or removes an approved player. */
+  declineResponse: {...playerAction, input: responseSchema},
+  listMatches: {
+    ...playerAccess,
+    input: filterSchema.extend({cursor: cursorSchema}),
+    result: declareResult<Page<MatchListItem>>(),
+  },
+  listMyMatches: {
+    ...playerAccess,
+    input: z
+      .object({period: z.enum(['upcoming', 'past']), cursor: cursorSchema})
+      .strict(),
+    result: declareResult<Page<MatchListItem>>(),
+  },
+  listResponders: {
+    ...playerAccess,
+    input: matchSchema,
+    result: declareResult<Responder[]>(),
+  },
+  getLatestOwnMatch: {
+    ...playerAccess,
+    input: emptySchema,
+    result: declareResult<{match: Match; addressPrivate: string} | null>(),
+  },
+  listNeighbourhoods: {
+    access: 'token',
+    input: z
+      .object({
+        city: citySchema,
+        districts: z.array(districtSchema).max(MAX_DISTRICTS),
+      })
+      .strict(),
+    result: declareResult<string[]>(),
+  },
+} as const satisfies CommandContracts;

@@ -1,0 +1,3 @@
+import type {CommandContracts} from '../command';
+
+export const mediaCommands = {} as const satisfies CommandContracts;

@@ -1,0 +1,3 @@
+import type {CommandContracts} from '../command';
+
+export const messagesCommands = {} as const satisfies CommandContracts;

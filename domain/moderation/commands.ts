@@ -1,0 +1,3 @@
+import type {CommandContracts} from '../command';
+
+export const moderationCommands = {} as const satisfies CommandContracts;

@@ -1,0 +1,3 @@
+import type {CommandContracts} from '../command';
+
+export const scoutingCommands = {} as const satisfies CommandContracts;

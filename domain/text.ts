@@ -1,0 +1,42 @@
+/** Returns `text` without case, diacritics or repeated whitespace, for comparison. */
+export function searchKey(text: string): string {
+  return cleanLine(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/ı/g, 'i'),
+  );
+}
+
+// Control, zero-width and bidirectional characters. U+200D stays: emoji need it.
+const INVISIBLE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
+  /[\u0000-\u0008\u000b-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** Normalises typed or pasted text and keeps its line breaks. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .normalize('NFC')
+    .trim();
+}
+
+/** Normalises typed or pasted text to one line with single spaces. */
+export function cleanLine(text: string): string {
+  return cleanText(text).replace(/\s+/g, ' ');
+}
+
+/** Returns the upper-case first letters of the first and last words of `name`. */
+export function getInitials(name: string): string {
+  const letters = cleanLine(name)
+    .split(' ')
+    .map(word => Array.from(word)[0] ?? '');
+  const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
+  return initials.join('').replace(/i/g, 'İ').toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
