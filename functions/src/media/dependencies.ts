@@ -1,0 +1,7 @@
+export type MediaDependencies = Record<string, never>;
+
+export const MEDIA_SECRETS: string[] = [];
+
+export function createMediaDependencies(): MediaDependencies {
+  return {};
+}

@@ -1,0 +1,42 @@
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import type {Match} from '../../../domain/matches/types';
+import type {Context} from '../core/context';
+import {getConversationRef} from './store';
+
+// These functions only write, so they can follow a transaction's other writes.
+
+export function createMatchConversation(
+  {db, now}: Context,
+  transaction: Transaction,
+  match: Match,
+): void {
+  transaction.set(getConversationRef(db, match.id), {
+    id: match.id,
+    kind: 'match',
+    matchId: match.id,
+    memberIds: [match.creatorId],
+    updatedAt: now,
+  });
+}
+
+export function addMatchMember(
+  {db}: Context,
+  transaction: Transaction,
+  matchId: string,
+  userId: string,
+): void {
+  transaction.update(getConversationRef(db, matchId), {
+    memberIds: FieldValue.arrayUnion(userId),
+  });
+}
+
+export function removeMatchMember(
+  {db}: Context,
+  transaction: Transaction,
+  matchId: string,
+  userId: string,
+): void {
+  transaction.update(getConversationRef(db, matchId), {
+    memberIds: FieldValue.arrayRemove(userId),
+  });
+}

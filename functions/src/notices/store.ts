@@ -1,0 +1,7 @@
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import type {Notice} from '../../../domain/notices/types';
+import {getCollection} from '../core/firestore';
+
+export function getNotices(db: Firestore): CollectionReference<Notice> {
+  return getCollection(db, 'notices');
+}

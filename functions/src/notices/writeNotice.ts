@@ -1,0 +1,34 @@
+import type {Notice} from '../../../domain/notices/types';
+import type {Context} from '../core/context';
+import {deriveId} from '../core/crypto';
+import type {Writer} from '../core/firestore';
+import {getNotices} from './store';
+
+export type NewNotice = Pick<
+  Notice,
+  'recipientId' | 'kind' | 'actorId' | 'targetId'
+>;
+
+/**
+ * Writes a notice with its cause. It replaces an earlier notice with the same
+ * four fields. It reads nothing, so it can follow a transaction's other writes.
+ */
+export function writeNotice(
+  {db, now}: Context,
+  writer: Writer,
+  {recipientId, kind, actorId, targetId}: NewNotice,
+): void {
+  if (recipientId === actorId) {
+    return;
+  }
+  const id = deriveId(recipientId, kind, actorId, targetId);
+  writer.set(getNotices(db).doc(id), {
+    id,
+    recipientId,
+    kind,
+    actorId,
+    targetId,
+    isRead: false,
+    createdAt: now,
+  });
+}
