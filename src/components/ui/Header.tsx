@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {commonStyles} from '../../styles/commonStyles';
+import {sizes, spacing} from '../../styles/tokens';
+import IconButton from './IconButton';
+import Row from './Row';
+import Typography from './Typography';
+
+interface Props {
+  title?: string;
+  /** Replaces the centred title. */
+  children?: ReactNode;
+  actions?: ReactNode;
+  /** Shows a close button instead of the back arrow, for forms. */
+  hasCloseButton?: boolean;
+  onBack?(): void;
+}
+
+/** The header of a detail screen. */
+export default function Header({
+  title,
+  children,
+  actions,
+  hasCloseButton = false,
+  onBack,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton
+        icon={hasCloseButton ? X : ChevronLeft}
+        label={t(hasCloseButton ? 'common.close' : 'common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={commonStyles.fill}>
+        {children}
+        {title !== undefined && (
+          <Typography
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}>
+            {title}
+          </Typography>
+        )}
+      </View>
+      <Row gap="none" justify="flex-end" style={styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: sizes.header, paddingHorizontal: spacing.xs},
+  actions: {minWidth: sizes.touchTarget},
+});

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, sizes, spacing} from '../../styles/tokens';
+import Typography from './Typography';
+
+export interface ToastContent {
+  message: string;
+  isError: boolean;
+}
+
+export default function Toast({message, isError}: ToastContent): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        isError && styles.error,
+        {top: insets.top + sizes.control},
+      ]}>
+      <Typography variant="bodyStrong" color="canvas">
+        {message}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.ink,
+    pointerEvents: 'none',
+  },
+  error: {backgroundColor: colors.danger},
+});

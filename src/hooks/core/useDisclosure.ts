@@ -1,0 +1,20 @@
+import {useMemo, useState} from 'react';
+
+/** The open state of a sheet. */
+export interface Disclosure {
+  isOpen: boolean;
+  open(): void;
+  close(): void;
+}
+
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(
+    () => ({
+      isOpen,
+      open: () => setIsOpen(true),
+      close: () => setIsOpen(false),
+    }),
+    [isOpen],
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  hashKey,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {isTransientRefusal, Refusal} from '../../../domain/refusal';
+import {startListener} from '../../services/core/listener';
+import type {LiveResource} from '../../services/core/resources';
+import {dropRefusedData} from '../../services/offline/queryClient';
+import {useIsOnline} from './useIsOnline';
+import {usePlatform} from './usePlatform';
+import {DISABLED_QUERY_KEY, type ResourceState} from './useResource';
+
+export interface LiveResourceState<Data> extends ResourceState<Data> {
+  /** The listener has lost the server and is retrying. `data` may be out of date. */
+  isReconnecting: boolean;
+}
+
+const OFFLINE_REFUSAL = new Refusal('offline');
+
+/** Listens to `resource` until the component unmounts. Null disables the listener. */
+export function useLiveResource<Data>(
+  resource: LiveResource<Data> | null,
+): LiveResourceState<Data> {
+  const platform = usePlatform();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const [listenerRefusal, setListenerRefusal] = useState<Refusal | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
+  const queryKey = resource?.key ?? DISABLED_QUERY_KEY;
+  const {data} = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+    meta: {isMirrored: resource?.isMirrored},
+  });
+
+  const subscribeToResource = useEffectEvent(() => {
+    setListenerRefusal(null);
+    if (!resource) {
+      return undefined;
+    }
+    return startListener(platform, resource, {
+      onData(newData) {
+        queryClient.setQueryData(queryKey, newData);
+        setListenerRefusal(null);
+      },
+      onRefusal(refusal) {
+        dropRefusedData(queryClient.getQueryCache(), queryKey, refusal);
+        setListenerRefusal(refusal);
+      },
+    });
+  });
+  const keyHash = hashKey(queryKey);
+  useEffect(() => subscribeToResource(), [keyHash, restartCount]);
+
+  const isUnreachable = resource !== null && data === undefined && !isOnline;
+  const refusal = listenerRefusal ?? (isUnreachable ? OFFLINE_REFUSAL : null);
+  return {
+    data,
+    refusal,
+    isReconnecting: refusal !== null && isTransientRefusal(refusal),
+    refetch: async () => setRestartCount(count => count + 1),
+  };
+}

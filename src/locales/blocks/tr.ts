@@ -1,0 +1,5 @@
+import type {BlocksRefusalCode} from '../../../domain/blocks/refusals';
+
+export default {};
+
+export const refusals: Record<BlocksRefusalCode, string> = {};

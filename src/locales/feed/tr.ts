@@ -1,0 +1,5 @@
+import type {FeedRefusalCode} from '../../../domain/feed/refusals';
+
+export default {};
+
+export const refusals: Record<FeedRefusalCode, string> = {};

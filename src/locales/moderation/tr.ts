@@ -1,0 +1,5 @@
+import type {ModerationRefusalCode} from '../../../domain/moderation/refusals';
+
+export default {};
+
+export const refusals: Record<ModerationRefusalCode, string> = {};

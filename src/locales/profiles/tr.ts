@@ -1,0 +1,5 @@
+import type {ProfilesRefusalCode} from '../../../domain/profiles/refusals';
+
+export default {};
+
+export const refusals: Record<ProfilesRefusalCode, string> = {};

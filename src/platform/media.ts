@@ -1,0 +1,1 @@
+export type MediaPlatform = Record<string, never>;

@@ -1,0 +1,25 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {CrashReporter, FirebaseClients, Platform} from '../types';
+import {dateInput} from './dateInput';
+import {createNativeMedia} from './media';
+import {createNativeNotices} from './notices';
+import {shareSheet} from './shareSheet';
+
+export function createNativePlatform(
+  firebase: FirebaseClients,
+  publicUrl: string,
+  crashReporter: CrashReporter,
+): Platform {
+  return {
+    firebase,
+    publicUrl,
+    linkOrigins: [publicUrl],
+    storage: createAsyncStorage('app'),
+    locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    crashReporter,
+    dateInput,
+    shareSheet,
+    media: createNativeMedia(firebase, publicUrl),
+    notices: createNativeNotices(firebase),
+  };
+}

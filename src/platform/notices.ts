@@ -1,0 +1,1 @@
+export type NoticesPlatform = Record<string, never>;

@@ -1,0 +1,55 @@
+import type {QueryClient} from '@tanstack/react-query';
+import type {Platform} from '../../platform/types';
+import {Mirror} from '../offline/mirror';
+import {Outbox} from '../offline/outbox';
+import {outboxOperations} from '../offline/outboxOperations';
+import {createQueryClient} from '../offline/queryClient';
+import {getUserKeyPrefix, removeByPrefix} from '../offline/storage';
+
+/** The data layer of one user, or of a visitor. */
+export interface Session {
+  userId: string | null;
+  queryClient: QueryClient;
+  /** A visitor's outbox stays empty and never starts. */
+  outbox: Outbox;
+  close(): void;
+}
+
+export async function openSession(
+  platform: Platform,
+  userId: string | null,
+): Promise<Session> {
+  const queryClient = createQueryClient();
+  const outbox = new Outbox(
+    {platform, queryClient, userId: userId ?? 'visitor'},
+    outboxOperations,
+  );
+  if (userId === null) {
+    return {userId, queryClient, outbox, close: () => queryClient.clear()};
+  }
+  const mirror = new Mirror(platform, queryClient, userId);
+  await Promise.all([
+    mirror.restore().catch(platform.crashReporter.reportError),
+    outbox.restore(),
+  ]);
+  const stopMirror = mirror.start();
+  const stopOutbox = outbox.start();
+  const close = (): void => {
+    stopMirror();
+    stopOutbox();
+    queryClient.clear();
+  };
+  return {userId, queryClient, outbox, close};
+}
+
+/** Removes the mirror, the drafts and the draft files of a user whose session is closed. */
+export async function eraseLocalData(
+  platform: Platform,
+  userId: string,
+): Promise<void> {
+  const context = {platform, queryClient: createQueryClient(), userId};
+  const outbox = new Outbox(context, outboxOperations);
+  await outbox.restore();
+  await outbox.discardAll().catch(platform.crashReporter.reportError);
+  await removeByPrefix(platform.storage, getUserKeyPrefix(userId));
+}

@@ -1,0 +1,40 @@
+import {collection, doc} from 'firebase/firestore';
+import {httpsCallable} from 'firebase/functions';
+import type {
+  CommandInput,
+  CommandName,
+  CommandResult,
+} from '../../../domain/commands';
+import type {Platform} from '../../platform/types';
+import {sendRequest} from './request';
+
+export function callCommand<Name extends CommandName>(
+  platform: Platform,
+  name: Name,
+  input: CommandInput<Name>,
+  timeoutMs?: number,
+): Promise<CommandResult<Name>> {
+  const {auth, functions} = platform.firebase;
+  const send = async (): Promise<CommandResult<Name>> => {
+    // The callable SDK ignores a failed token refresh and sends the request
+    // without a token. Refreshing first reports it as a network failure.
+    await auth.authStateReady();
+    await auth.currentUser?.getIdToken();
+    const {data} = await httpsCallable(
+      functions,
+      'api',
+    )({name, input: removeUndefined(input)});
+    return data as CommandResult<Name>;
+  };
+  return sendRequest(platform, send, timeoutMs);
+}
+
+/** The callable SDK encodes an undefined property as null, which schemas refuse. */
+function removeUndefined(input: unknown): unknown {
+  return JSON.parse(JSON.stringify(input));
+}
+
+/** Returns a random 20-character id without a network call. */
+export function generateId({firebase}: Platform): string {
+  return doc(collection(firebase.db, 'ids')).id;
+}

@@ -1,0 +1,42 @@
+import {QueryCache, QueryClient, type QueryKey} from '@tanstack/react-query';
+import {isTransientRefusal, type Refusal} from '../../../domain/refusal';
+import {DAY_MS, SECOND_MS} from '../../../domain/time';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: Refusal;
+    queryMeta: {isMirrored?: boolean; isPaged?: boolean};
+  }
+}
+
+/** Removes a query's data from memory and from the mirror if the server denied access to it. */
+export function dropRefusedData(
+  queryCache: QueryCache,
+  queryKey: QueryKey,
+  refusal: Refusal,
+): void {
+  if (!isTransientRefusal(refusal) && refusal.code !== 'unauthenticated') {
+    queryCache.find({queryKey})?.setState({data: undefined});
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  const queryCache: QueryCache = new QueryCache({
+    onError: (refusal, {queryKey}) =>
+      dropRefusedData(queryCache, queryKey, refusal),
+  });
+  return new QueryClient({
+    queryCache,
+    defaultOptions: {
+      // "always": a request is attempted even when the device looks offline.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        retry: false,
+        staleTime: 2 * SECOND_MS,
+        gcTime: 7 * DAY_MS,
+      },
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
+}

@@ -1,0 +1,3 @@
+import type {OutboxOperation} from '../offline/outboxTypes';
+
+export const profilesOperations: OutboxOperation<unknown>[] = [];
