@@ -1,0 +1,3 @@
+import type {SampleWorld} from './accounts';
+
+export async function seedClubs(_world: SampleWorld): Promise<void> {}

@@ -1,0 +1,3 @@
+import type {SampleWorld} from './accounts';
+
+export async function seedEndorsements(_world: SampleWorld): Promise<void> {}

@@ -1,0 +1,5 @@
+import type {NoticesPlatform} from '../../../../src/platform/notices';
+
+export function createBrowserNotices(): NoticesPlatform {
+  return {};
+}

@@ -1,0 +1,44 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {registerRootComponent} from 'expo';
+import {initializeApp} from 'firebase/app';
+import {indexedDBLocalPersistence, initializeAuth} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+import App from '../../App';
+import {REGION} from '../../domain/deployment';
+import type {Platform} from '../../src/platform/types';
+import {connectEmulators, FIREBASE_OPTIONS} from '../connectEmulators';
+import {DEFAULT_APP_PORT, getFunctionUrl, getPorts} from '../environment';
+import DateWheel from './adapters/DateWheel';
+import {createBrowserMedia} from './adapters/media';
+import {createBrowserNotices} from './adapters/notices';
+import {shareSheet} from './adapters/shareSheet';
+import {registerFonts} from './fonts';
+import {startSidePanel} from './sidePanel';
+
+const ports = getPorts(Number(window.location.port) - DEFAULT_APP_PORT);
+const publicUrl = getFunctionUrl(ports, 'web');
+const app = initializeApp(FIREBASE_OPTIONS);
+const firebase = {
+  auth: initializeAuth(app, {persistence: indexedDBLocalPersistence}),
+  db: getFirestore(app),
+  functions: getFunctions(app, REGION),
+};
+connectEmulators(firebase, ports);
+
+const platform: Platform = {
+  firebase,
+  publicUrl,
+  linkOrigins: [window.location.origin],
+  storage: createAsyncStorage('app'),
+  locale: navigator.language,
+  crashReporter: {reportError: error => console.error(error)},
+  dateInput: {kind: 'wheel', Wheel: DateWheel},
+  shareSheet,
+  media: createBrowserMedia(firebase, publicUrl),
+  notices: createBrowserNotices(),
+};
+
+registerFonts();
+startSidePanel();
+registerRootComponent(() => <App platform={platform} />);

@@ -1,0 +1,30 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import App from '../../App';
+import {createTestPlatform} from './testPlatform';
+
+describe('App', () => {
+  it('opens in Turkish on a phone that is not set to English', async () => {
+    render(<App platform={createTestPlatform({locale: 'de-DE'})} />);
+
+    expect(
+      await screen.findByText('Eksik kadro kalmasın.', {}, {timeout: 60_000}),
+    ).toBeOnTheScreen();
+  });
+
+  it('keeps the typed address when the phone is offline', async () => {
+    render(<App platform={createTestPlatform()} />);
+    fireEvent.changeText(
+      await screen.findByLabelText('E-mail', {}, {timeout: 60_000}),
+      'ali@example.com',
+    );
+
+    fireEvent.press(screen.getByRole('button', {name: 'Continue'}));
+
+    expect(
+      await screen.findByText("You're offline.", {}, {timeout: 60_000}),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'ali@example.com',
+    );
+  });
+});
