@@ -1,1 +1,10 @@
-export type ClubsRefusalCode = never;
+export type ClubsRefusalCode =
+  | 'clubAlreadyVerified'
+  | 'rosterFull'
+  | 'rosterInvitationDeclined'
+  | 'rosterInvitationNeedsFollow'
+  | 'rosterInvitationNotPending'
+  | 'tooManyRosters'
+  | 'verificationAlreadyPending'
+  | 'verificationDocumentCount'
+  | 'verificationNotPending';
