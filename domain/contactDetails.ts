@@ -36,3 +36,22 @@ export function findContactDetails(text: string): ContactDetail[] {
     ...findMatches(text, HANDLE_PATTERN, 'handle'),
   ];
 }
+
+const MASK = '•••';
+
+/** Replaces each contact detail of `kinds`, by default of every kind, with a fixed mask. */
+export function maskContactDetails(
+  text: string,
+  kinds?: readonly ContactDetail['kind'][],
+): string {
+  const details = findContactDetails(text)
+    .filter(({kind}) => kinds?.includes(kind) ?? true)
+    .sort((first, second) => first.start - second.start);
+  let maskedText = '';
+  let offset = 0;
+  for (const {start, end} of details) {
+    maskedText += text.slice(offset, start) + MASK;
+    offset = end;
+  }
+  return maskedText + text.slice(offset);
+}

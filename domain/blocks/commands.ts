@@ -1,3 +1,20 @@
-import type {CommandContracts} from '../command';
+import {z} from 'zod/v3';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {cursorSchema, idSchema} from '../schemas';
+import type {BlockedUser} from './types';
 
-export const blocksCommands = {} as const satisfies CommandContracts;
+const userAction = {
+  access: 'active',
+  input: z.object({userId: idSchema}).strict(),
+  result: declareResult(),
+} as const;
+
+export const blocksCommands = {
+  blockUser: userAction,
+  unblockUser: userAction,
+  listBlockedUsers: {
+    access: 'active',
+    input: z.object({cursor: cursorSchema}).strict(),
+    result: declareResult<Page<BlockedUser>>(),
+  },
+} as const satisfies CommandContracts;

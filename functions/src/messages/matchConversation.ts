@@ -1,5 +1,9 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
 import type {Match} from '../../../domain/matches/types';
+import {
+  createConversation,
+  createParticipation,
+} from '../../../domain/messages/conversation';
 import type {Context} from '../core/context';
 import {getConversationRef} from './store';
 
@@ -10,23 +14,26 @@ export function createMatchConversation(
   transaction: Transaction,
   match: Match,
 ): void {
-  transaction.set(getConversationRef(db, match.id), {
-    id: match.id,
-    kind: 'match',
-    matchId: match.id,
-    memberIds: [match.creatorId],
-    updatedAt: now,
-  });
+  transaction.set(
+    getConversationRef(db, match.id),
+    createConversation(
+      {id: match.id, kind: 'match', memberIds: [match.creatorId]},
+      now,
+    ),
+  );
 }
 
 export function addMatchMember(
-  {db}: Context,
+  {db, now}: Context,
   transaction: Transaction,
   matchId: string,
   userId: string,
 ): void {
   transaction.update(getConversationRef(db, matchId), {
     memberIds: FieldValue.arrayUnion(userId),
+    participantIds: FieldValue.arrayUnion(userId),
+    [`participants.${userId}`]: createParticipation(now),
+    updatedAt: now,
   });
 }
 
