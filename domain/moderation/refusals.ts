@@ -1,1 +1,8 @@
-export type ModerationRefusalCode = never;
+export type ModerationRefusalCode =
+  | 'moderationActionUnavailable'
+  | 'reportAlreadyOpen'
+  | 'reportCaseChanged'
+  | 'reportCaseNotAvailable'
+  | 'reportReasonRequired'
+  | 'reportTargetIsOwn'
+  | 'reportTargetNotAvailable';

@@ -1,6 +1,8 @@
 import type {moderationCommands} from '../../../domain/moderation/commands';
 import type {ServerArea} from '../core/area';
+import {getHiddenReason} from './authorView';
+import {submitReport} from './submitReport';
 
 export const moderationArea: ServerArea<typeof moderationCommands> = {
-  handlers: {},
+  handlers: {submitReport, getHiddenReason},
 };

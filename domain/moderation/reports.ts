@@ -1,0 +1,155 @@
+import {z} from 'zod/v3';
+import {MAX_NOTE_LENGTH} from '../limits';
+import {compositeIdSchema, createTextSchema} from '../schemas';
+import {toIssueMessage} from '../validation';
+import {
+  REPORT_REASONS,
+  REPORT_TARGET_TYPES,
+  REVIEW_DEADLINE_MS,
+  type ContentCopy,
+  type Report,
+  type ReportCase,
+  type ReportReason,
+  type ReportTarget,
+  type ReportTargetType,
+} from './types';
+
+export const reportTargetSchema = z
+  .object({
+    targetType: z.enum(REPORT_TARGET_TYPES),
+    targetId: compositeIdSchema,
+  })
+  .strict();
+
+export const reportDetailsSchema = z.object({
+  reason: z
+    .enum(REPORT_REASONS)
+    .nullable()
+    .pipe(
+      z.enum(REPORT_REASONS, {message: toIssueMessage('reportReasonRequired')}),
+    ),
+  /** It may quote contact details: only moderators read it, masked. */
+  note: createTextSchema({
+    maxLength: MAX_NOTE_LENGTH,
+    isOptional: true,
+    isMultiline: true,
+  }).default(''),
+});
+
+/** The reasons that the report sheet offers. */
+export const REASONS_BY_TARGET_TYPE: Record<ReportTargetType, ReportReason[]> =
+  {
+    profile: [
+      'childSafety',
+      'harassment',
+      'inappropriate',
+      'fakeAccount',
+      'spam',
+      'other',
+    ],
+    club: [
+      'childSafety',
+      'inappropriate',
+      'fakeAccount',
+      'misleading',
+      'spam',
+      'other',
+    ],
+    share: [
+      'childSafety',
+      'contactDetails',
+      'harassment',
+      'inappropriate',
+      'spam',
+      'other',
+    ],
+    comment: [
+      'childSafety',
+      'contactDetails',
+      'harassment',
+      'inappropriate',
+      'spam',
+      'other',
+    ],
+    message: [
+      'childSafety',
+      'contactDetails',
+      'harassment',
+      'inappropriate',
+      'spam',
+      'other',
+    ],
+    match: [
+      'childSafety',
+      'contactDetails',
+      'inappropriate',
+      'misleading',
+      'spam',
+      'other',
+    ],
+    announcement: [
+      'childSafety',
+      'contactDetails',
+      'inappropriate',
+      'misleading',
+      'spam',
+      'other',
+    ],
+  };
+
+/** Identifies a target. A club and its profile are the same target. */
+export function toTargetKey({targetType, targetId}: ReportTarget): string {
+  return `${targetType === 'club' ? 'profile' : targetType}_${targetId}`;
+}
+
+type CopyFields = Pick<
+  Report,
+  keyof ContentCopy | 'copyAuthorIds' | 'copyMediaUrls'
+>;
+
+function toCopyFields({content, precedingContent}: ContentCopy): CopyFields {
+  const items = content ? [...precedingContent, content] : precedingContent;
+  return {
+    content,
+    precedingContent,
+    copyAuthorIds: [...new Set(items.map(({authorId}) => authorId))],
+    copyMediaUrls: items.flatMap(({media}) => (media ? [media.url] : [])),
+  };
+}
+
+/** Returns the fields of a report's copy without the content of `authorIds`. */
+export function redactCopy(
+  {content, precedingContent}: ContentCopy,
+  authorIds: string[],
+): CopyFields {
+  return toCopyFields({
+    content: content && !authorIds.includes(content.authorId) ? content : null,
+    precedingContent: precedingContent.filter(
+      ({authorId}) => !authorIds.includes(authorId),
+    ),
+  });
+}
+
+type NewReport = ReportTarget &
+  Pick<Report, 'id' | 'caseId' | 'reporterId' | 'source' | 'reason' | 'note'>;
+
+export function buildReport(
+  fields: NewReport,
+  copy: ContentCopy,
+  now: number,
+): Report {
+  return {
+    ...fields,
+    ...toCopyFields(copy),
+    state: 'open',
+    createdAt: now,
+    dueAt: now + REVIEW_DEADLINE_MS,
+    redactAt: null,
+  };
+}
+
+export function getMainReason({
+  reasons,
+}: Pick<ReportCase, 'reasons'>): ReportReason {
+  return REPORT_REASONS.find(reason => reasons.includes(reason)) ?? 'other';
+}

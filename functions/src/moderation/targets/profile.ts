@@ -1,0 +1,28 @@
+import {readDocument} from '../../core/firestore';
+import {getProfileRef} from '../../profiles/store';
+import {canViewAuthors} from './authorAccess';
+import type {TargetLoader} from './types';
+
+/** Also loads a club, whose name, logo and text are in its profile. */
+export const loadProfile: TargetLoader = async (
+  context,
+  transaction,
+  userId,
+) => {
+  const reference = getProfileRef(context.db, userId);
+  const profile = await readDocument(transaction, reference);
+  if (!profile || profile.accountState === 'deleted') {
+    return null;
+  }
+  return {
+    content: {
+      authorId: userId,
+      text: [profile.displayName, profile.bio].filter(Boolean).join('\n'),
+      media: profile.photoUrl ? {kind: 'photo', url: profile.photoUrl} : null,
+      createdAt: null,
+    },
+    isHidden: profile.hidden,
+    checkCallerAccess: () => canViewAuthors(context, transaction, [userId]),
+    writeHidden: hidden => transaction.update(reference, {hidden}),
+  };
+};
