@@ -1,1 +1,12 @@
-export type AnnouncementsRefusalCode = never;
+export type AnnouncementsRefusalCode =
+  | 'alreadyApplied'
+  | 'announcementClosed'
+  | 'announcementNotAvailable'
+  | 'announcementPositionLocked'
+  | 'announcementPositionRequired'
+  | 'applicationAlreadyOffered'
+  | 'applicationEnded'
+  | 'applicationNotAvailable'
+  | 'applicationNotOffered'
+  | 'applicationWithdrawn'
+  | 'trialDateOutOfRange';

@@ -1,5 +1,6 @@
 export type ClubsRefusalCode =
   | 'clubAlreadyVerified'
+  | 'clubHidden'
   | 'rosterFull'
   | 'rosterInvitationDeclined'
   | 'rosterInvitationNeedsFollow'

@@ -1,6 +1,42 @@
 import type {announcementsCommands} from '../../../domain/announcements/commands';
 import type {ServerArea} from '../core/area';
+import {closeAnnouncement, rejectionJob} from './closeAnnouncement';
+import {
+  makeOffer,
+  rejectApplication,
+  shortlistApplication,
+} from './clubActions';
+import {
+  getAnnouncement,
+  listAnnouncements,
+  listOwnAnnouncements,
+} from './listAnnouncements';
+import {listApplicants, listMyApplications} from './listApplications';
+import {
+  acceptOffer,
+  applyToAnnouncement,
+  declineOffer,
+  withdrawApplication,
+} from './playerActions';
+import {createAnnouncement, editAnnouncement} from './postAnnouncement';
 
 export const announcementsArea: ServerArea<typeof announcementsCommands> = {
-  handlers: {},
+  handlers: {
+    createAnnouncement,
+    editAnnouncement,
+    closeAnnouncement,
+    getAnnouncement,
+    listAnnouncements,
+    listOwnAnnouncements,
+    applyToAnnouncement,
+    withdrawApplication,
+    acceptOffer,
+    declineOffer,
+    shortlistApplication,
+    makeOffer,
+    rejectApplication,
+    listMyApplications,
+    listApplicants,
+  },
+  jobs: [rejectionJob],
 };

@@ -118,6 +118,7 @@ export default {
 
 export const refusals: Record<ClubsRefusalCode, string> = {
   clubAlreadyVerified: 'Your club is already verified.',
+  clubHidden: "You can't contact players while your club is hidden.",
   rosterFull: 'A roster holds at most {{maxCount}} players.',
   rosterInvitationDeclined:
     'The player declined your last invitation. You can invite them again: {{retryTime}}.',

@@ -117,6 +117,7 @@ export default {
 
 export const refusals: Record<ClubsRefusalCode, string> = {
   clubAlreadyVerified: 'Kulübün zaten doğrulanmış.',
+  clubHidden: 'Kulübün gizliyken oyunculara ulaşamazsın.',
   rosterFull: 'Bir kadroda en fazla {{maxCount}} oyuncu olabilir.',
   rosterInvitationDeclined:
     'Oyuncu son davetini reddetti. Yeniden davet edebileceğin zaman: {{retryTime}}.',
