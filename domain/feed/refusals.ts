@@ -1,1 +1,1 @@
-export type FeedRefusalCode = never;
+export type FeedRefusalCode = 'shareMediaRequired' | 'shareNotAvailable';

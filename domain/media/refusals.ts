@@ -1,1 +1,16 @@
-export type MediaRefusalCode = never;
+export type MediaRefusalCode =
+  | 'cameraPermissionDenied'
+  | 'cameraUnavailable'
+  | 'clipFormatUnsupported'
+  | 'clipLengthUnknown'
+  | 'clipTooLong'
+  | 'documentFormatUnsupported'
+  | 'draftFileMissing'
+  | 'fileDamaged'
+  | 'fileEmpty'
+  | 'fileFormatUnknown'
+  | 'fileTooLarge'
+  | 'libraryPermissionDenied'
+  | 'photoFormatUnsupported'
+  | 'photoTooManyPixels'
+  | 'uploadNotFound';

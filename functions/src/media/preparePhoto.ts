@@ -1,0 +1,38 @@
+import sharp from 'sharp';
+import {MAX_PHOTO_MEGAPIXELS} from '../../../domain/media/limits';
+import {Refusal} from '../../../domain/refusal';
+import type {PreparedUpload} from './preparedUpload';
+
+const MAX_PIXEL_COUNT = MAX_PHOTO_MEGAPIXELS * 1_000_000;
+const MAX_SIDE_PIXELS = {photo: 2048, document: 3508};
+const JPEG_QUALITY = 82;
+
+/** Re-encodes the image as an upright JPEG. sharp writes no metadata by default. */
+export async function preparePhoto(
+  bytes: Buffer,
+  kind: 'photo' | 'document',
+): Promise<PreparedUpload> {
+  const {width, height} = await sharp(bytes, {
+    limitInputPixels: false,
+  }).metadata();
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new Refusal('photoTooManyPixels', {
+      maxMegapixels: MAX_PHOTO_MEGAPIXELS,
+    });
+  }
+  const maxSide = MAX_SIDE_PIXELS[kind];
+  // The default, "warning", also rejects the harmless irregularities of some phone cameras.
+  const {data, info} = await sharp(bytes, {failOn: 'error'})
+    .autoOrient()
+    .resize(maxSide, maxSide, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: 'white'})
+    .jpeg({quality: JPEG_QUALITY})
+    .toBuffer({resolveWithObject: true});
+  return {
+    bytes: data,
+    contentType: 'image/jpeg',
+    width: info.width,
+    height: info.height,
+    durationSec: null,
+  };
+}
