@@ -3,6 +3,7 @@ import {
   addDays,
   DAY_MS,
   HOUR_MS,
+  MINUTE_MS,
   toTimestamp,
   toTurkeyDate,
 } from '../../domain/time';
@@ -13,7 +14,7 @@ type UserName = keyof SampleUsers;
 interface SampleMatch {
   id: string;
   organiser: UserName;
-  /** Days from the first day whose evening is still ahead. */
+  /** Days from the next time that the clock shows `time`. */
   dayOffset: number;
   time: string;
   /** District, neighbourhood and address. */
@@ -43,7 +44,7 @@ const SAMPLE_MATCHES: SampleMatch[] = [
   {id: SAMPLE_MATCH_ID, organiser: 'burak', dayOffset: 0, time: '21:00', venue: FIKIRTEPE, details: {missingCount: 4, keeperCount: 1, teamSize: 7, level: 'intermediate', fee: 250, note: 'Tempo orta, yelekler bizden. Isınmak için 15 dakika önce sahada olalım.'}, approved: ['oguz', 'tolga'], pending: ['zeynep', 'emre', 'kaan']},
   {id: 'sampleGoztepe', organiser: 'selin', dayOffset: 0, time: '20:00', venue: ['Kadıköy', 'Göztepe', 'Park Arena, Tütüncü Sk. 8'], details: {missingCount: 2, teamSize: 6, level: 'casual', note: 'Karma oynuyoruz, herkes gelebilir.'}, approved: ['defne']},
   {id: 'sampleKosuyolu', organiser: 'emre', dayOffset: 0, time: '22:00', venue: KOSUYOLU, details: {missingCount: 3, fee: 200}, approved: ['yigit', 'cagri']},
-  {id: 'sampleBostanci', organiser: 'tolga', dayOffset: 0, time: '23:00', venue: ['Kadıköy', 'Bostancı', 'Sahil Halı Saha, İskele Yolu 21'], details: {missingCount: 4, level: 'competitive'}},
+  {id: 'sampleBostanci', organiser: 'tolga', dayOffset: 0, time: '23:45', venue: ['Kadıköy', 'Bostancı', 'Sahil Halı Saha, İskele Yolu 21'], details: {missingCount: 4, level: 'competitive'}},
   {id: 'sampleAltunizade', organiser: 'cagri', dayOffset: 0, time: '20:30', venue: ['Üsküdar', 'Altunizade', 'Tepe Spor Kompleksi, Erguvan Sk. 5'], details: {missingCount: 3, teamSize: 8}},
   {id: 'sampleCengelkoy', organiser: 'ilker', dayOffset: 1, time: '22:00', venue: ['Üsküdar', 'Çengelköy', 'Boğaz Halı Saha, Bostan Sk. 2'], details: {missingCount: 1}, approved: ['kaan']},
   {id: 'sampleIcerenkoy', organiser: 'kaan', dayOffset: 1, time: '19:00', venue: ['Ataşehir', 'İçerenköy', 'Yeşilvadi Tesisleri, Okul Cd. 40'], details: {missingCount: 1, keeperCount: 1, fee: 0, note: 'Kaleciden ücret almıyoruz.'}},
@@ -56,14 +57,17 @@ const SAMPLE_MATCHES: SampleMatch[] = [
 async function seedMatch(
   {users}: SampleWorld,
   sample: SampleMatch,
-  firstDate: string,
 ): Promise<void> {
   const {id: matchId, approved = [], pending = []} = sample;
+  const today = toTurkeyDate(Date.now());
+  const isTimeAhead =
+    toTimestamp(today, sample.time) > Date.now() + 10 * MINUTE_MS;
+  const date = addDays(today, sample.dayOffset + (isTimeAhead ? 0 : 1));
   const organiser = users[sample.organiser];
   const [district, neighbourhood, addressPrivate] = sample.venue;
   await organiser.call('createMatch', {
     matchId,
-    startsAt: toTimestamp(addDays(firstDate, sample.dayOffset), sample.time),
+    startsAt: toTimestamp(date, sample.time),
     city: 'İstanbul',
     district,
     neighbourhood,
@@ -86,13 +90,11 @@ async function seedMatch(
 
 export async function seedMatches(world: SampleWorld): Promise<void> {
   const {server} = world;
-  // From 19:00 on, the first day is tomorrow.
-  const firstDate = toTurkeyDate(Date.now() + 5 * HOUR_MS);
   for (const sample of SAMPLE_MATCHES) {
     server.setTime(
       Date.now() - HOUR_MS + Math.min(0, sample.dayOffset) * DAY_MS,
     );
-    await seedMatch(world, sample, firstDate);
+    await seedMatch(world, sample);
   }
   server.setTime(Date.now());
   await server.runSweep();

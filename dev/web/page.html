@@ -59,6 +59,8 @@
         #root {
           background: #000;
           box-shadow: 0 0 0 1px #3a3a3a;
+          box-sizing: border-box;
+          padding: 12px 0 8px;
         }
         #panel {
           display: block;
@@ -89,8 +91,10 @@
         }
         #panel p {
           margin: 4px 0;
-          white-space: pre-wrap;
           overflow-wrap: anywhere;
+        }
+        #mailbox p {
+          white-space: pre-wrap;
         }
         #panel article,
         #accounts {

@@ -5,7 +5,7 @@ import {toTurkeyDate, toTurkeyTime} from '../../domain/time';
 import {joinDetails} from './formatProfile';
 import {formatDate, getRelativeDayName} from './formatTime';
 
-function formatWeekdayAndDate(startsAt: number): string {
+export function formatWeekdayAndDate(startsAt: number): string {
   return formatDate(toTurkeyDate(startsAt), t('matches.dayPattern'));
 }
 

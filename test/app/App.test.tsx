@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import App from '../../App';
+import ErrorBoundary from '../../src/components/app/ErrorBoundary';
 import {createTestPlatform} from './testPlatform';
 
 describe('App', () => {
@@ -26,5 +27,28 @@ describe('App', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
       'ali@example.com',
     );
+  });
+});
+
+describe('ErrorBoundary', () => {
+  it('reports a render error and offers a retry', () => {
+    const {crashReporter} = createTestPlatform();
+    const error = new Error('Render failed');
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    function FailingComponent() {
+      throw error;
+    }
+
+    render(
+      <ErrorBoundary crashReporter={crashReporter}>
+        <FailingComponent />
+      </ErrorBoundary>,
+    );
+
+    expect(crashReporter.reportError).toHaveBeenCalledWith(error);
+    expect(
+      screen.getByRole('button', {name: /Try again|Tekrar dene/}),
+    ).toBeOnTheScreen();
+    consoleError.mockRestore();
   });
 });

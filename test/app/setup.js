@@ -15,3 +15,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Hermes has no Intl.PluralRules.
+delete Intl.PluralRules;

@@ -1,5 +1,6 @@
 import type {accountsCommands} from '../../../domain/accounts/commands';
 import type {ServerArea} from '../core/area';
+import {abandonedSignUpJob} from './abandonedSignUps';
 import {processEighteenthBirthdays} from './birthdays';
 import {deleteExpiredChallenges} from './challenges';
 import {resendConsentLink} from './consent';
@@ -16,7 +17,7 @@ export const accountsArea: ServerArea<typeof accountsCommands> = {
     registerAccount,
     resendConsentLink,
   },
-  jobs: [guardianMailJob],
+  jobs: [guardianMailJob, abandonedSignUpJob],
   sweepTasks: [processEighteenthBirthdays, deleteExpiredChallenges],
   createRouter: createConsentRouter,
 };

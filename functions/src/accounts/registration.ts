@@ -20,24 +20,22 @@ import {readDocument} from '../core/firestore';
 import {consumeRateLimit} from '../core/rateLimits';
 import {getProfileRef} from '../profiles/store';
 import {getSettingsRef} from '../settings/store';
+import {deleteSignUp} from './abandonedSignUps';
 import {createConsentRequest, sendConsentLink} from './consent';
 import {getAccountRef} from './store';
 import {findAuthUser} from './tokens';
 
 /** Refuses an invalid or underage `birthDate`. An underage user's Auth record is deleted. */
 export async function checkBirthDate(
-  {db, auth, callerId, now}: TokenContext,
+  context: TokenContext,
   {birthDate}: {birthDate: string},
 ): Promise<void> {
-  const ageGroup = getAgeGroup(birthDate, now);
+  const ageGroup = getAgeGroup(birthDate, context.now);
   if (ageGroup === 'invalid') {
     throw new Refusal('birthDateInvalid', {}, 'birthDate');
   }
   if (ageGroup === 'underage') {
-    const hasAccount = await readDocument(db, getAccountRef(db, callerId));
-    if (!hasAccount) {
-      await auth.deleteUsers([callerId]);
-    }
+    await deleteSignUp(context, context.callerId);
     throw new Refusal('underage');
   }
 }

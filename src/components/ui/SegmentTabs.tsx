@@ -17,9 +17,9 @@ export interface Segment<Value> {
 }
 
 interface Props<Value> {
-  segments: Segment<Value>[];
+  segments: Segment<NoInfer<Value>>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Text tabs with an underline. */

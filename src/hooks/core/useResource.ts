@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import {useContext, useEffect, useEffectEvent, useMemo} from 'react';
 import type {Refusal} from '../../../domain/refusal';
+import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import type {PagedResource, Resource} from '../../services/core/resources';
 import {usePlatform} from './usePlatform';
 
@@ -22,6 +23,10 @@ export interface PagedResourceState<Item> extends ResourceState<Item[]> {
   isFetching: boolean;
   fetchNextPage(): void;
 }
+
+const MAX_AUTO_REFETCH_PAGES = 2;
+const STALE_MS = 2 * SECOND_MS;
+const LONG_LIST_STALE_MS = 30 * MINUTE_MS;
 
 export const DISABLED_QUERY_KEY: QueryKey = ['disabled'];
 
@@ -75,6 +80,11 @@ export function usePagedResource<Item>(
       : skipToken,
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
+    // A refetch reads every loaded page, so a long list waits for a pull or an invalidation.
+    staleTime: ({state}) =>
+      (state.data?.pages.length ?? 0) > MAX_AUTO_REFETCH_PAGES
+        ? LONG_LIST_STALE_MS
+        : STALE_MS,
     meta: {isMirrored: resource?.isMirrored, isPaged: true},
   });
   const {error, hasNextPage, isFetching, isStale, refetch} = query;

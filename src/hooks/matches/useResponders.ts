@@ -1,3 +1,4 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import type {MatchResponse, Responder} from '../../../domain/matches/types';
 import {
@@ -18,9 +19,15 @@ export function useResponders(
   matchId: string,
   revision: number,
 ): ResourceState<Responder[]> {
-  const state = useResource(getRespondersResource(matchId));
+  const queryClient = useQueryClient();
+  const resource = getRespondersResource(matchId);
+  const state = useResource(resource);
   const fetchedRevision = useRef(revision);
-  const refetchResponders = useEffectEvent(state.refetch);
+  const refetchResponders = useEffectEvent(async () => {
+    // `refetch` would join a first request that began before the change.
+    await queryClient.cancelQueries({queryKey: resource.key});
+    await state.refetch();
+  });
   useEffect(() => {
     if (fetchedRevision.current !== revision) {
       fetchedRevision.current = revision;

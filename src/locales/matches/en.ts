@@ -5,6 +5,7 @@ export default {
   title: 'Match',
   ownTitle: 'Your match',
   find: 'Find a match',
+  nextDay: 'See the next day',
   myMatches: 'My matches',
   create: 'New match',
   edit: 'Edit match',
@@ -74,6 +75,9 @@ export default {
     approved: 'Approved',
     inGoal: 'Will go in goal',
     minor: 'Under 18',
+    playedCount_zero: 'First match here',
+    playedCount_one: '{{count}} match played',
+    playedCount_other: '{{count}} matches played',
     playedWithYou: 'Played with you before',
   },
   attendance: {

@@ -4,6 +4,7 @@ export default {
   title: 'Maç',
   ownTitle: 'Kurduğun maç',
   find: 'Maç bul',
+  nextDay: 'Ertesi güne bak',
   myMatches: 'Maçlarım',
   create: 'Maç oluştur',
   edit: 'Maçı düzenle',
@@ -72,6 +73,9 @@ export default {
     approved: 'Onaylandı',
     inGoal: 'Kaleye geçer',
     minor: '18 yaş altı',
+    playedCount_zero: 'Verkaç’ta ilk maçı',
+    playedCount_one: '{{count}} maç oynadı',
+    playedCount_other: '{{count}} maç oynadı',
     playedWithYou: 'Seninle oynadı',
   },
   attendance: {
@@ -175,7 +179,7 @@ export default {
   },
   empty: {
     open: {
-      title: 'Bu gün için açık maç yok',
+      title: 'Seçtiğin günde açık maç yok',
       message: 'Başka bir güne bak, filtreleri azalt ya da kendi maçını kur.',
     },
     upcoming: {

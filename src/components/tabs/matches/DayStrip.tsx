@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {MAX_DAYS_AHEAD} from '../../../../domain/matches/schedule';
 import {addDays, toTimestamp} from '../../../../domain/time';
@@ -31,6 +31,17 @@ export default function DayStrip({
       ),
     [today],
   );
+  const listRef = useRef<FlashListRef<string>>(null);
+  const index = dates.indexOf(value);
+  useEffect(() => {
+    if (index > 0) {
+      void listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: true,
+      });
+    }
+  }, [index]);
 
   const renderDay = (date: string): ReactElement => {
     const isSelected = date === value;
@@ -59,6 +70,7 @@ export default function DayStrip({
     <View
       style={[commonStyles.borderBottom, {height: height + sizes.hairline}]}>
       <FlashList
+        ref={listRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         data={dates}

@@ -3,10 +3,12 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Match} from '../../../../domain/matches/types';
+import {toTurkeyDate} from '../../../../domain/time';
 import {useMyMatches} from '../../../hooks/matches/useMatchLists';
 import type {MatchPeriod} from '../../../services/matches/resources';
 import {spacing} from '../../../styles/tokens';
-import {formatMatchDay} from '../../../utils/formatMatch';
+import {formatWeekdayAndDate} from '../../../utils/formatMatch';
+import {getRelativeDayName} from '../../../utils/formatTime';
 import Chip from '../../ui/Chip';
 import EmptyState from '../../ui/EmptyState';
 import Row from '../../ui/Row';
@@ -15,7 +17,10 @@ import GroupedMatches from './GroupedMatches';
 const PERIODS: MatchPeriod[] = ['upcoming', 'past'];
 
 function getDayTitle(match: Match, now: number): string {
-  return formatMatchDay(match.startsAt, now);
+  return (
+    getRelativeDayName(toTurkeyDate(match.startsAt), now) ??
+    formatWeekdayAndDate(match.startsAt)
+  );
 }
 
 export default function MyMatches(): ReactElement {

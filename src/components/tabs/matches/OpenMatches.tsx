@@ -4,6 +4,8 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {MAX_DAYS_AHEAD} from '../../../../domain/matches/schedule';
+import {addDays} from '../../../../domain/time';
 import type {Match} from '../../../../domain/matches/types';
 import {
   useMatchList,
@@ -45,6 +47,13 @@ export default function OpenMatches(
             icon={CalendarSearch}
             title={t('matches.empty.open.title')}
             message={t('matches.empty.open.message')}>
+            {filter.date < addDays(today, MAX_DAYS_AHEAD) && (
+              <Button
+                size="small"
+                label={t('matches.nextDay')}
+                onPress={() => changeFilter({date: addDays(filter.date, 1)})}
+              />
+            )}
             <Button
               variant="secondary"
               size="small"

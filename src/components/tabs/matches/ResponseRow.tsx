@@ -54,10 +54,7 @@ export default function ResponseRow({
     <Column style={[commonStyles.borderBottom, styles.row]}>
       <ProfileRow
         profile={profile}
-        subtitle={joinDetails(
-          positionNames.join(', '),
-          t('matches.matchCount', {count: playedMatchCount}),
-        )}
+        subtitle={`${positionNames.join(', ')}\n${t('matches.responder.playedCount', {count: playedMatchCount})}`}
         trailing={actions}
       />
       {hasTags && (
