@@ -8,6 +8,7 @@ export default {
   closedTag: 'Closed',
   hiddenTag: 'Hidden',
   myApplications: 'My applications',
+  yourApplication: 'Your application',
   create: 'New opening',
   post: 'Post announcement',
   edit: 'Edit announcement',
@@ -28,7 +29,6 @@ export default {
     allCities: 'All cities',
     allPositions: 'All positions',
     clear: 'Show all announcements',
-    all: 'All',
   },
   counts: {
     total_one: '{{count}} application',

@@ -7,6 +7,7 @@ export default {
   closedTag: 'Kapandı',
   hiddenTag: 'Gizlendi',
   myApplications: 'Başvurularım',
+  yourApplication: 'Başvurun',
   create: 'İlan ver',
   post: 'İlanı yayımla',
   edit: 'İlanı düzenle',
@@ -27,7 +28,6 @@ export default {
     allCities: 'Tüm şehirler',
     allPositions: 'Tüm mevkiler',
     clear: 'Tüm ilanları göster',
-    all: 'Tümü',
   },
   counts: {
     total_one: '{{count}} başvuru',

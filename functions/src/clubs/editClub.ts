@@ -1,0 +1,50 @@
+import {endsVerification} from '../../../domain/clubs/club';
+import type {ParsedInput} from '../../../domain/commands';
+import type {CallerContext} from '../core/context';
+import {
+  attachUpload,
+  readAttachableUpload,
+  releaseUpload,
+} from '../media/attachments';
+import {readClubAndRequest, writeClub} from './clubStore';
+import {getVerificationRequestRef} from './store';
+
+export async function editClub(
+  context: CallerContext,
+  details: ParsedInput<'editClub'>,
+): Promise<void> {
+  const {db, callerId} = context;
+  await db.runTransaction(async transaction => {
+    const {club, request} = await readClubAndRequest(db, transaction, callerId);
+    const edited = {...club, ...details};
+    if (endsVerification(club, details)) {
+      edited.verification = 'none';
+      transaction.delete(getVerificationRequestRef(db, callerId));
+      request?.docUrls.forEach(url => releaseUpload(context, transaction, url));
+    }
+    writeClub(db, transaction, edited);
+  });
+}
+
+export async function setClubLogo(
+  context: CallerContext,
+  {logoUrl}: ParsedInput<'setClubLogo'>,
+): Promise<void> {
+  const {db, callerId} = context;
+  await db.runTransaction(async transaction => {
+    const {club} = await readClubAndRequest(db, transaction, callerId);
+    if (logoUrl === club.logoUrl) {
+      return;
+    }
+    if (logoUrl !== null) {
+      const upload = await readAttachableUpload(context, transaction, {
+        url: logoUrl,
+        kind: 'photo',
+        usage: {type: 'profilePhoto'},
+      });
+      attachUpload(context, transaction, upload);
+    }
+    releaseUpload(context, transaction, club.logoUrl);
+    writeClub(db, transaction, {...club, logoUrl});
+  });
+}

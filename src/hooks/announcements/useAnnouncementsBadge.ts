@@ -1,0 +1,28 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {NOTICE_KINDS} from '../../../domain/notices/types';
+import {CLUB_QUERY_KEYS} from '../../services/clubs/resources';
+import {useIsClubManager} from '../accounts/useAccount';
+import {useTargetNotices, useUnreadNotices} from '../notices/useUnreadNotices';
+
+/**
+ * Returns the Announcements tab's badge count. The tab bar is always mounted, so
+ * this also refreshes club and application queries when a notice reports a change.
+ */
+export function useAnnouncementsBadge(): number {
+  const queryClient = useQueryClient();
+  const isManager = useIsClubManager();
+  const applicantNotices = useTargetNotices('announcement');
+  const notices = useUnreadNotices().filter(
+    ({kind}) => NOTICE_KINDS[kind].topic === 'clubs',
+  );
+  const latestNoticeTime = notices[0]?.createdAt;
+  useEffect(() => {
+    if (latestNoticeTime !== undefined) {
+      CLUB_QUERY_KEYS.forEach(queryKey =>
+        queryClient.invalidateQueries({queryKey}),
+      );
+    }
+  }, [latestNoticeTime, queryClient]);
+  return isManager ? applicantNotices.length : notices.length;
+}

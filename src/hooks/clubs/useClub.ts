@@ -1,0 +1,25 @@
+import type {Club, ClubPage} from '../../../domain/clubs/types';
+import type {ProfileSummary} from '../../../domain/profiles/types';
+import {
+  getClubPageResource,
+  getClubResource,
+  getRosterInvitationsResource,
+} from '../../services/clubs/resources';
+import {useAccount} from '../accounts/useAccount';
+import {useLiveResource} from '../core/useLiveResource';
+import {useResource, type ResourceState} from '../core/useResource';
+
+export function useClubPage(clubId: string): ResourceState<ClubPage> {
+  return useResource(getClubPageResource(clubId));
+}
+
+/** The signed-in manager's live club. */
+export function useOwnClub(): ResourceState<Club> {
+  const state = useLiveResource(getClubResource(useAccount().id));
+  return {...state, data: state.data ?? undefined};
+}
+
+/** The clubs that invite a player, or the players whom a manager has invited. */
+export function useRosterInvitations(): ResourceState<ProfileSummary[]> {
+  return useResource(getRosterInvitationsResource());
+}
