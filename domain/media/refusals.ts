@@ -13,4 +13,5 @@ export type MediaRefusalCode =
   | 'libraryPermissionDenied'
   | 'photoFormatUnsupported'
   | 'photoTooManyPixels'
+  | 'uploadCancelled'
   | 'uploadNotFound';

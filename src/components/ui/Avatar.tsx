@@ -4,6 +4,7 @@ import type {ProfileSummary} from '../../../domain/profiles/types';
 import {getInitials} from '../../../domain/text';
 import {commonStyles} from '../../styles/commonStyles';
 import {avatarSizes, colors, radii, sizes} from '../../styles/tokens';
+import MediaImage from './MediaImage';
 import Typography from './Typography';
 
 const INITIALS_SCALE = 0.42;
@@ -32,6 +33,7 @@ export default function Avatar({profile, size = 'row'}: Props): ReactElement {
         }}>
         {getInitials(profile.displayName)}
       </Typography>
+      {profile.photoUrl ? <MediaImage url={profile.photoUrl} /> : null}
     </View>
   );
 }

@@ -1,0 +1,44 @@
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import Video, {ViewType} from 'react-native-video';
+import {commonStyles} from '../../../styles/commonStyles';
+import {colors} from '../../../styles/tokens';
+
+interface Props {
+  uri: string;
+  isPlaying: boolean;
+  isMuted: boolean;
+  onError(): void;
+}
+
+export default function ClipSurface({
+  uri,
+  isPlaying,
+  isMuted,
+  onError,
+}: Props): ReactElement {
+  // A renewed ticket changes `uri`. It is adopted only after an error, so that playback does not restart.
+  const [source, setSource] = useState({uri});
+  const [isLoaded, setIsLoaded] = useState(false);
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, commonStyles.center]}>
+      <Video
+        source={source}
+        paused={!isPlaying || !isLoaded}
+        muted={isMuted}
+        repeat
+        resizeMode="contain"
+        // A muted clip leaves the user's music playing.
+        disableFocus={isMuted}
+        mixWithOthers={isMuted ? 'mix' : 'duck'}
+        ignoreSilentSwitch="ignore"
+        // Android's default SurfaceView ignores the frame's rounded corners.
+        viewType={ViewType.TEXTURE}
+        onLoad={() => setIsLoaded(true)}
+        onError={() => (source.uri === uri ? onError() : setSource({uri}))}
+        style={StyleSheet.absoluteFill}
+      />
+      {!isLoaded && <ActivityIndicator color={colors.muted} />}
+    </View>
+  );
+}
