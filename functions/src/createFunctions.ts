@@ -53,6 +53,7 @@ export function createFunctions(
 
   return {
     api: onCall(options, request => handleCallable(getDependencies(), request)),
+    // An upload is held in memory several times over while it is checked and rewritten.
     web: onRequest(
       {...options, memory: '2GiB', concurrency: 8, timeoutSeconds: 120},
       (request, response) => {

@@ -1,4 +1,4 @@
-/** Usage: main.ts <part>[,<part>…] [test files] [runner arguments] */
+/** Usage: main.ts <part>[,<part>…] [test files] [--update-indexes] [runner arguments] */
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdirSync, readdirSync, rmSync} from 'node:fs';
@@ -15,13 +15,18 @@ import {
   LaunchError,
 } from '../../dev/launcher/prerequisites';
 import {createStack, readStack, toEnvironment} from '../../dev/server/stack';
+import {checkIndexes, updateIndexes} from './indexes';
 import {startWebServer} from './webServer';
 
 /** Tests use the ports after those of `npm run dev`, so both can run at once. */
 const TEST_PORT_OFFSET = 10;
+const UPDATE_INDEXES_FLAG = '--update-indexes';
 
-const [partList = '', ...userArguments] = process.argv.slice(2);
+const [partList = '', ...userArguments] = process.argv
+  .slice(2)
+  .filter(argument => argument !== UPDATE_INDEXES_FLAG);
 const parts = partList.split(',');
+const hasEmulators = parts.some(part => part !== 'unit');
 const isPath = argument => /^(\.\/)?test\//.test(argument);
 const pathFilters = userArguments
   .filter(isPath)
@@ -79,6 +84,11 @@ const SUITES = [
     directory: 'test/domain',
     createCommand: createNodeTestCommand,
   },
+  {
+    part: 'unit',
+    directory: 'test/release',
+    createCommand: createNodeTestCommand,
+  },
   {part: 'unit', directory: 'test/app', createCommand: createJestCommand},
   {
     part: 'rules',
@@ -104,7 +114,7 @@ async function runCommand([command, ...commandArguments]) {
 }
 
 async function startServices() {
-  if (parts.every(part => part === 'unit')) {
+  if (!hasEmulators) {
     return;
   }
   const hasBrowser = parts.includes('e2e') && findChromium();
@@ -132,8 +142,18 @@ runLauncher(async () => {
       failedDirectories.push(directory);
     }
   }
+  if (process.argv.includes(UPDATE_INDEXES_FLAG)) {
+    const hasRunEveryQuery =
+      ['rules', 'server', 'e2e'].every(part => parts.includes(part)) &&
+      userArguments.length === 0 &&
+      failedDirectories.length === 0;
+    await updateIndexes(stack, {removesUnused: hasRunEveryQuery});
+  }
   if (failedDirectories.length > 0) {
     throw new LaunchError(`Tests failed in ${failedDirectories.join(', ')}.`);
+  }
+  if (hasEmulators && pathFilters.length === 0) {
+    await checkIndexes(stack);
   }
   await exitLauncher(0);
 }, 130);

@@ -11,6 +11,7 @@ import {HOST} from '../../dev/environment';
 import {generateId, LocalServer} from '../../dev/server/localServer';
 import {readStack} from '../../dev/server/stack';
 import {createWebApp} from '../../functions/src/runtime/webApp';
+import {registerProject} from './projectRegistry';
 
 setLogLevel('silent');
 
@@ -30,6 +31,7 @@ class TestServer extends LocalServer {
       },
     });
     this.mails = mails;
+    registerProject(this.stack, this.projectId);
   }
 
   createUsers(count, options?) {

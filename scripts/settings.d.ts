@@ -1,0 +1,8 @@
+type Settings = Record<string, string | undefined>;
+
+export function loadSettings(): Settings;
+export function requireSettings<Name extends string>(
+  names: readonly Name[],
+  settings?: Settings,
+): Record<Name, string>;
+export function allowExampleSettings(): void;
