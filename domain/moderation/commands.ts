@@ -1,6 +1,20 @@
-import {declareResult, type CommandContracts} from '../command';
-import {idSchema} from '../schemas';
+import {z} from 'zod/v3';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {MAX_NAME_LENGTH} from '../limits';
+import {cursorSchema, emptySchema, idSchema} from '../schemas';
+import {MODERATOR_ACCESS} from './access';
+import {decisionReasonSchema} from './cases';
 import {reportDetailsSchema, reportTargetSchema} from './reports';
+import {CASE_ACTIONS} from './types';
+import {
+  DECISION_FILTERS,
+  type CaseView,
+  type DecisionView,
+  type OwnActionView,
+  type QueueItem,
+} from './views';
+
+const caseSchema = z.object({caseId: idSchema}).strict();
 
 export const moderationCommands = {
   submitReport: {
@@ -16,5 +30,50 @@ export const moderationCommands = {
     access: 'active',
     input: reportTargetSchema,
     result: declareResult<{reason: string} | null>(),
+  },
+  getOwnModerationAction: {
+    access: 'active',
+    input: z.object({actionId: idSchema}).strict(),
+    result: declareResult<OwnActionView>(),
+  },
+  /** The open cases, oldest first. */
+  listReportCases: {
+    ...MODERATOR_ACCESS,
+    input: z.object({cursor: cursorSchema}).strict(),
+    result: declareResult<Page<QueueItem>>(),
+  },
+  countReportCases: {
+    ...MODERATOR_ACCESS,
+    input: emptySchema,
+    result: declareResult<{openCount: number; overdueCount: number}>(),
+  },
+  getReportCase: {
+    ...MODERATOR_ACCESS,
+    input: caseSchema,
+    result: declareResult<CaseView>(),
+  },
+  decideReportCase: {
+    ...MODERATOR_ACCESS,
+    input: caseSchema.extend({
+      actionId: idSchema,
+      action: z.enum(CASE_ACTIONS),
+      reason: decisionReasonSchema,
+      /** A dismissal is refused if the case has more reports than the moderator saw. */
+      seenReportCount: z.number().int().min(1).max(Number.MAX_SAFE_INTEGER),
+    }),
+    result: declareResult(),
+  },
+  /** The audit log, newest first. */
+  listModerationDecisions: {
+    ...MODERATOR_ACCESS,
+    input: z
+      .object({
+        filter: z.enum(DECISION_FILTERS).default('all'),
+        subjectId: idSchema.nullable().default(null),
+        subjectName: z.string().max(MAX_NAME_LENGTH).default(''),
+        cursor: cursorSchema,
+      })
+      .strict(),
+    result: declareResult<Page<DecisionView>>(),
   },
 } as const satisfies CommandContracts;

@@ -6,6 +6,7 @@ import {
   REPORT_REASONS,
   REPORT_TARGET_TYPES,
   REVIEW_DEADLINE_MS,
+  type Content,
   type ContentCopy,
   type Report,
   type ReportCase,
@@ -117,17 +118,17 @@ function toCopyFields({content, precedingContent}: ContentCopy): CopyFields {
   };
 }
 
-/** Returns the fields of a report's copy without the content of `authorIds`. */
-export function redactCopy(
-  {content, precedingContent}: ContentCopy,
-  authorIds: string[],
-): CopyFields {
-  return toCopyFields({
-    content: content && !authorIds.includes(content.authorId) ? content : null,
-    precedingContent: precedingContent.filter(
-      ({authorId}) => !authorIds.includes(authorId),
-    ),
-  });
+/** Removes the content of `userIds` from the copy, and the note if it is about one of them. */
+export function redactReport(report: Report, userIds: string[]): Report {
+  const isKept = ({authorId}: Content): boolean => !userIds.includes(authorId);
+  const content =
+    report.content && isKept(report.content) ? report.content : null;
+  const precedingContent = report.precedingContent.filter(isKept);
+  return {
+    ...report,
+    ...toCopyFields({content, precedingContent}),
+    note: content ? report.note : '',
+  };
 }
 
 type NewReport = ReportTarget &

@@ -33,10 +33,12 @@ async function readJoinableCase(
   {db, callerId}: CallerContext,
   transaction: Transaction,
   target: ReportTarget,
+  authorId: string,
 ): Promise<ReportCase | undefined> {
   const [openCase] = await readQuery(
     getReportCases(db)
       .where('targetKey', '==', toTargetKey(target))
+      .where('authorId', '==', authorId)
       .where('state', '==', 'open')
       .limit(1),
     transaction,
@@ -68,7 +70,13 @@ export function submitReport(
       return;
     }
     const target = await requireReportableTarget(context, transaction, input);
-    const openCase = await readJoinableCase(context, transaction, input);
+    const {authorId} = target.content;
+    const openCase = await readJoinableCase(
+      context,
+      transaction,
+      input,
+      authorId,
+    );
     const precedingContent = (await target.readPrecedingContent?.()) ?? [];
     await consumeRateLimit(context, transaction, {
       name: 'reports',
@@ -91,7 +99,7 @@ export function submitReport(
       getReportCases(db).doc(report.caseId),
       openCase
         ? addReportToCase(openCase, report)
-        : buildCase(report, target.content.authorId),
+        : buildCase(report, authorId),
     );
   });
 }

@@ -4,20 +4,27 @@ import type {
   ReportTargetType,
 } from '../../../../domain/moderation/types';
 import type {CallerContext} from '../../core/context';
+import {loadAnnouncement} from './announcement';
+import {loadComment, loadShare} from './feed';
 import {loadMatch} from './match';
+import {loadMessage} from './message';
 import {loadProfile} from './profile';
 import type {LoadedTarget, TargetLoader} from './types';
 
-const TARGET_LOADERS: Partial<Record<ReportTargetType, TargetLoader>> = {
+const TARGET_LOADERS: Record<ReportTargetType, TargetLoader> = {
   profile: loadProfile,
-  club: loadProfile,
+  share: loadShare,
+  comment: loadComment,
+  message: loadMessage,
   match: loadMatch,
+  club: loadProfile,
+  announcement: loadAnnouncement,
 };
 
-export async function loadTarget(
+export function loadTarget(
   context: CallerContext,
   transaction: Transaction,
   {targetType, targetId}: ReportTarget,
 ): Promise<LoadedTarget | null> {
-  return TARGET_LOADERS[targetType]?.(context, transaction, targetId) ?? null;
+  return TARGET_LOADERS[targetType](context, transaction, targetId);
 }

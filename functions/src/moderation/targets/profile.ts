@@ -1,4 +1,6 @@
+import {toUnorderedPairId} from '../../../../domain/schemas';
 import {readDocument} from '../../core/firestore';
+import {getConversationRef} from '../../messages/store';
 import {getProfileRef} from '../../profiles/store';
 import {canViewAuthors} from './authorAccess';
 import type {TargetLoader} from './types';
@@ -22,7 +24,19 @@ export const loadProfile: TargetLoader = async (
       createdAt: null,
     },
     isHidden: profile.hidden,
-    checkCallerAccess: () => canViewAuthors(context, transaction, [userId]),
+    async checkCallerAccess() {
+      // A chat that a block has frozen still shows the blocker's name.
+      const chatRef = getConversationRef(
+        context.db,
+        toUnorderedPairId(userId, context.callerId),
+      );
+      const hasDirectChat =
+        (await readDocument(transaction, chatRef)) !== undefined;
+      return (
+        (hasDirectChat && profile.accountState === 'active') ||
+        canViewAuthors(context, transaction, [userId])
+      );
+    },
     writeHidden: hidden => transaction.update(reference, {hidden}),
   };
 };

@@ -1,0 +1,63 @@
+import type {Firestore, Query} from 'firebase-admin/firestore';
+import type {CommandResult, ParsedInput} from '../../../domain/commands';
+import type {ReportCase} from '../../../domain/moderation/types';
+import type {CallerContext} from '../core/context';
+import {readDocuments} from '../core/firestore';
+import {readPage} from '../core/pagination';
+import {getReportCases, getReports} from './store';
+import {readConsoleProfiles, toReportView} from './views';
+
+// Cases about the caller are left to other moderators: a note could reveal the reporter.
+
+function queryOpenCases(db: Firestore): Query<ReportCase> {
+  return getReportCases(db).where('state', '==', 'open');
+}
+
+export async function listReportCases(
+  {db, callerId}: CallerContext,
+  {cursor}: ParsedInput<'listReportCases'>,
+): Promise<CommandResult<'listReportCases'>> {
+  const page = await readPage(queryOpenCases(db), {orderBy: 'dueAt', cursor});
+  const cases = page.items.filter(({authorId}) => authorId !== callerId);
+  const [firstReports, authors] = await Promise.all([
+    readDocuments(
+      db,
+      cases.map(({id}) => getReports(db).doc(id)),
+    ),
+    readConsoleProfiles(
+      db,
+      cases.map(({authorId}) => authorId),
+    ),
+  ]);
+  const items = cases.flatMap((reportCase, index) => {
+    const report = firstReports[index];
+    const author = authors.get(reportCase.authorId) ?? null;
+    return report
+      ? [{reportCase, firstReport: toReportView(report), author}]
+      : [];
+  });
+  return {items, nextCursor: page.nextCursor};
+}
+
+async function countCasesOfOthers(
+  query: Query<ReportCase>,
+  callerId: string,
+): Promise<number> {
+  const [all, own] = await Promise.all([
+    query.count().get(),
+    query.where('authorId', '==', callerId).count().get(),
+  ]);
+  return all.data().count - own.data().count;
+}
+
+export async function countReportCases({
+  db,
+  callerId,
+  now,
+}: CallerContext): Promise<CommandResult<'countReportCases'>> {
+  const [openCount, overdueCount] = await Promise.all([
+    countCasesOfOthers(queryOpenCases(db), callerId),
+    countCasesOfOthers(queryOpenCases(db).where('dueAt', '<', now), callerId),
+  ]);
+  return {openCount, overdueCount};
+}
