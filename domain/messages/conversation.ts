@@ -79,6 +79,14 @@ export function requireMembership(
   return conversation;
 }
 
+/** A match's chat is listed once a player has joined or a message exists. */
+export function isListedConversation({
+  memberIds,
+  lastMessage,
+}: Conversation): boolean {
+  return memberIds.length > 1 || lastMessage !== null;
+}
+
 export function updateParticipants(
   conversation: Conversation,
   userIds: string[],

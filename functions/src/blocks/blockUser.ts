@@ -1,5 +1,6 @@
 import type {ParsedInput} from '../../../domain/commands';
 import {Refusal} from '../../../domain/refusal';
+import {prepareRosterSeparation} from '../clubs/rosterStore';
 import type {CallerContext} from '../core/context';
 import {readDocuments} from '../core/firestore';
 import {prepareBlockedPlayerRemoval} from '../matches/leaveMatch';
@@ -7,7 +8,7 @@ import {getMessageRequestRef} from '../messages/store';
 import {getFollowRef, getProfileRef} from '../profiles/store';
 import {getBlockRef} from './store';
 
-/** Commits the block together with the end of follows, pending requests and match responses. */
+/** Commits the block together with the end of follows, pending requests, match responses and roster links. */
 export async function blockUser(
   context: CallerContext,
   {userId: blockedId}: ParsedInput<'blockUser'>,
@@ -36,6 +37,12 @@ export async function blockUser(
       transaction,
       {blockerId, blockedId},
     );
+    const endRosterLink = await prepareRosterSeparation(
+      context,
+      transaction,
+      blockerId,
+      blockedId,
+    );
 
     transaction.set(blockRef, {blockerId, blockedId, createdAt: now});
     transaction.delete(getFollowRef(db, blockerId, blockedId));
@@ -48,6 +55,7 @@ export async function blockUser(
       }
     }
     removeFromMatches();
+    endRosterLink();
   });
 }
 

@@ -2,6 +2,7 @@ import type {Page} from '../../../domain/command';
 import type {ParsedInput} from '../../../domain/commands';
 import {
   CONVERSATION_PAGE_SIZE,
+  isListedConversation,
   requireMembership,
 } from '../../../domain/messages/conversation';
 import type {
@@ -95,7 +96,6 @@ async function prepareViews(
   });
 }
 
-/** Lists the caller's chats, latest first, without empty match chats that nobody has joined. */
 export async function listConversations(
   context: CallerContext,
   {cursor}: ParsedInput<'listConversations'>,
@@ -113,9 +113,7 @@ export async function listConversations(
       pageSize: CONVERSATION_PAGE_SIZE,
     },
   );
-  const conversations = items.filter(
-    ({memberIds, lastMessage}) => memberIds.length > 1 || lastMessage !== null,
-  );
+  const conversations = items.filter(isListedConversation);
   const buildView = await prepareViews(context, conversations);
   return {items: conversations.map(buildView), nextCursor};
 }

@@ -1,6 +1,7 @@
+import type {Transaction} from 'firebase-admin/firestore';
 import {requireActiveAccount} from '../../../domain/accounts/access';
 import type {ParsedInput} from '../../../domain/commands';
-import {findContactDetails} from '../../../domain/contactDetails';
+import {addsContactDetails} from '../../../domain/contactDetails';
 import {
   appendMessage,
   listMembersDueNotice,
@@ -8,16 +9,18 @@ import {
   updateParticipants,
 } from '../../../domain/messages/conversation';
 import type {Message} from '../../../domain/messages/types';
+import {PRECEDING_MESSAGE_COUNT} from '../../../domain/moderation/types';
 import {Refusal} from '../../../domain/refusal';
 import {getAccountRef} from '../accounts/store';
 import {getBlockRef} from '../blocks/store';
 import type {TokenContext} from '../core/context';
-import {readDocuments, type Reader} from '../core/firestore';
+import {readDocuments, readQuery, type Reader} from '../core/firestore';
 import {getRateCounterRef, incrementRateCounter} from '../core/rateLimits';
+import {writeAutomaticReport} from '../moderation/automaticReport';
 import {writeNotice} from '../notices/writeNotice';
 import {listChatAccessRefs, readChatAccess} from './chatAccess';
 import {prefetchDocuments} from './prefetchDocuments';
-import {getConversationRef, getMessageRef} from './store';
+import {getConversationRef, getMessageRef, getMessages} from './store';
 
 /** Returns those of `userIds` who have not blocked the caller. */
 async function excludeBlockers(
@@ -30,6 +33,18 @@ async function excludeBlockers(
     userIds.map(id => getBlockRef(db, id, callerId)),
   );
   return userIds.filter((_id, index) => !blocks[index]);
+}
+
+/** Returns the context for a report, oldest first. */
+async function readLatestMessages(
+  {db}: TokenContext,
+  transaction: Transaction,
+  conversationId: string,
+): Promise<Message[]> {
+  const query = getMessages(db, conversationId)
+    .orderBy('createdAt', 'desc')
+    .limit(PRECEDING_MESSAGE_COUNT);
+  return (await readQuery(query, transaction)).reverse();
 }
 
 /** Between adults, a message usually costs one read round trip and three writes. */
@@ -75,8 +90,12 @@ export function sendMessage(
     const nextCounter = incrementRateCounter(counter, rateKey, now);
     const dueIds = listMembersDueNotice(current, callerId, now);
     const recipientIds = await excludeBlockers(context, reader, dueIds);
+    const flagged =
+      isMixedAge && addsContactDetails(current.lastMessage?.text ?? '', text);
+    const precedingMessages = flagged
+      ? await readLatestMessages(context, transaction, conversationId)
+      : [];
 
-    const flagged = isMixedAge && findContactDetails(text).length > 0;
     const withAdults = updateParticipants(current, adultIds, {
       isKnownAdult: true,
     });
@@ -92,6 +111,13 @@ export function sendMessage(
     transaction.set(messageRef, message);
     transaction.set(conversationRef, conversation);
     transaction.set(counterRef, nextCounter);
+    if (flagged) {
+      writeAutomaticReport(context, transaction, {
+        conversationId,
+        message,
+        precedingMessages,
+      });
+    }
     for (const recipientId of recipientIds) {
       writeNotice(context, transaction, {
         recipientId,

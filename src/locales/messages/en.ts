@@ -57,7 +57,6 @@ export default {
     youBlocked: 'You blocked this account. The chat is read-only.',
   },
   message: {
-    title: 'Message',
     deleted: 'deleted',
     hidden: 'A moderator hid this message',
     blocked: 'Message from someone you blocked',

@@ -54,7 +54,6 @@ export default {
     youBlocked: 'Bu hesabı engelledin. Sohbet yalnızca okunabilir.',
   },
   message: {
-    title: 'Mesaj',
     deleted: 'silindi',
     hidden: 'Bu mesajı bir moderatör gizledi',
     blocked: 'Engellediğin birinden mesaj',

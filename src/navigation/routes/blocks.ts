@@ -1,1 +1,3 @@
-export const blocksRoutes = {active: {}};
+import BlockedUsersScreen from '../../screens/tabs/blocks/BlockedUsersScreen';
+
+export const blocksRoutes = {active: {BlockedUsers: BlockedUsersScreen}};

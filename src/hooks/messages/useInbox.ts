@@ -1,0 +1,143 @@
+import {useEffect, useEffectEvent, useMemo} from 'react';
+import {PAGE_SIZE} from '../../../domain/limits';
+import {
+  CONVERSATION_PAGE_SIZE,
+  countUnreadMessages,
+  isListedConversation,
+} from '../../../domain/messages/conversation';
+import type {
+  Conversation,
+  ConversationView,
+  IncomingRequest,
+  ReadMark,
+} from '../../../domain/messages/types';
+import {
+  getConversationListResource,
+  getRecentConversationsResource,
+  getRecentReadMarksResource,
+  getRecentRequestsResource,
+  getRequestListResource,
+} from '../../services/messages/resources';
+import {useAccount} from '../accounts/useAccount';
+import {useLiveResource} from '../core/useLiveResource';
+import {usePagedResource, type PagedResourceState} from '../core/useResource';
+
+export interface ConversationListItem extends ConversationView {
+  unreadCount: number;
+}
+
+export interface Inbox {
+  conversations: PagedResourceState<ConversationListItem>;
+  requests: PagedResourceState<IncomingRequest>;
+  /** The number of conversations that have an unread message. */
+  unreadConversationCount: number;
+  requestCount: number;
+  isReconnecting: boolean;
+}
+
+function applyLiveData(
+  view: ConversationView,
+  userId: string,
+  recentConversations: Conversation[] = [],
+  readMarks: ReadMark[] = [],
+): ConversationListItem {
+  const {id, updatedAt} = view.conversation;
+  const conversation =
+    recentConversations.find(
+      recent => recent.id === id && recent.updatedAt >= updatedAt,
+    ) ?? view.conversation;
+  const readSequence = Math.max(
+    view.readSequence,
+    readMarks.find(mark => mark.conversationId === id)?.sequence ?? 0,
+  );
+  return {
+    ...view,
+    conversation,
+    readSequence,
+    unreadCount: countUnreadMessages(conversation, userId, readSequence),
+  };
+}
+
+/** Commands supply the rows and their names. Listeners keep previews, order and counts current. */
+export function useInbox(): Inbox {
+  const userId = useAccount().id;
+  const list = usePagedResource(getConversationListResource());
+  const requests = usePagedResource(getRequestListResource());
+  const recent = useLiveResource(getRecentConversationsResource(userId));
+  const readMarks = useLiveResource(getRecentReadMarksResource(userId)).data;
+  const items = useMemo(
+    () =>
+      list.data
+        ?.map(view => applyLiveData(view, userId, recent.data, readMarks))
+        .sort(
+          (first, second) =>
+            second.conversation.updatedAt - first.conversation.updatedAt,
+        ),
+    [list.data, userId, recent.data, readMarks],
+  );
+  return {
+    conversations: {...list, data: items},
+    requests,
+    unreadConversationCount:
+      items?.filter(({unreadCount}) => unreadCount > 0).length ?? 0,
+    requestCount: requests.data?.length ?? 0,
+    isReconnecting: recent.isReconnecting,
+  };
+}
+
+/** Calls `refetch` when a listener and a command have both answered, with different sets of keys. */
+export function useRefetchOnMismatch(
+  liveKeys: string[] | undefined,
+  fetchedKeys: string[] | undefined,
+  refetch: () => unknown,
+): void {
+  const [liveSignature, fetchedSignature] = [liveKeys, fetchedKeys].map(
+    keys => keys && [...keys].sort().join(),
+  );
+  const refetchData = useEffectEvent(() => refetch());
+  useEffect(() => {
+    if (
+      liveSignature !== undefined &&
+      fetchedSignature !== undefined &&
+      liveSignature !== fetchedSignature
+    ) {
+      refetchData();
+    }
+  }, [liveSignature, fetchedSignature]);
+}
+
+function toMembershipKey({id, memberIds}: Conversation): string {
+  return [id, ...memberIds].join('/');
+}
+
+/** Returns the tab's badge count. The tab bar is always mounted, so this also adds and removes the inbox's rows. */
+export function useMessagesBadge(): number {
+  const userId = useAccount().id;
+  const {conversations, requests, unreadConversationCount, requestCount} =
+    useInbox();
+  const recentConversations = useLiveResource(
+    getRecentConversationsResource(userId),
+  ).data;
+  const recentRequests = useLiveResource(
+    getRecentRequestsResource(userId),
+  ).data;
+
+  const liveKeys = recentConversations
+    ?.filter(isListedConversation)
+    .map(toMembershipKey);
+  const isListenerFull = recentConversations?.length === CONVERSATION_PAGE_SIZE;
+  const firstPage = isListenerFull
+    ? conversations.data?.slice(0, liveKeys?.length)
+    : conversations.data;
+  useRefetchOnMismatch(
+    liveKeys,
+    firstPage?.map(({conversation}) => toMembershipKey(conversation)),
+    conversations.refetch,
+  );
+  useRefetchOnMismatch(
+    recentRequests?.map(({id}) => id),
+    requests.data?.slice(0, PAGE_SIZE).map(({request}) => request.id),
+    requests.refetch,
+  );
+  return unreadConversationCount + requestCount;
+}
