@@ -1,3 +1,66 @@
-import type {CommandContracts} from '../command';
+import {z} from 'zod/v3';
+import {PLAYER_ROLES} from '../accounts/types';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {MODERATOR_ACCESS} from '../moderation/access';
+import {cursorSchema, idSchema} from '../schemas';
+import {toIssueMessage} from '../validation';
+import {
+  ATTRIBUTES,
+  MAX_ENDORSED_ATTRIBUTES,
+  type EndorsementReview,
+  type GivenEndorsement,
+  type ReceivedEndorsement,
+} from './types';
 
-export const endorsementsCommands = {} as const satisfies CommandContracts;
+const playerSchema = z.object({playerId: idSchema}).strict();
+const pageSchema = z.object({cursor: cursorSchema}).strict();
+
+const attributesSchema = z
+  .array(z.enum(ATTRIBUTES))
+  .min(1, toIssueMessage('attributeRequired'))
+  .max(
+    MAX_ENDORSED_ATTRIBUTES,
+    toIssueMessage('tooManyAttributes', {maxCount: MAX_ENDORSED_ATTRIBUTES}),
+  )
+  .transform(attributes => [...new Set(attributes)]);
+
+export const endorsementsCommands = {
+  /** Replaces the caller's earlier endorsement of the player. */
+  endorsePlayer: {
+    access: 'active',
+    input: playerSchema.extend({attributes: attributesSchema}),
+    result: declareResult<{voided: boolean}>(),
+  },
+  withdrawEndorsement: {
+    access: 'active',
+    input: playerSchema,
+    result: declareResult(),
+  },
+  getGivenEndorsement: {
+    access: 'active',
+    input: playerSchema,
+    result: declareResult<GivenEndorsement>(),
+  },
+  /** Takes no user id: a player can list only their own endorsers. */
+  listReceivedEndorsements: {
+    access: 'active',
+    roles: PLAYER_ROLES,
+    input: pageSchema,
+    result: declareResult<Page<ReceivedEndorsement>>(),
+  },
+  listEndorsementReviews: {
+    ...MODERATOR_ACCESS,
+    input: pageSchema,
+    result: declareResult<Page<EndorsementReview>>(),
+  },
+  reviewEndorsement: {
+    ...MODERATOR_ACCESS,
+    input: z
+      .object({
+        endorsementId: idSchema,
+        decision: z.enum(['release', 'discard']),
+      })
+      .strict(),
+    result: declareResult(),
+  },
+} as const satisfies CommandContracts;

@@ -1,1 +1,7 @@
-export type EndorsementsRefusalCode = never;
+export type EndorsementsRefusalCode =
+  | 'attributeRequired'
+  | 'endorsementAlreadyReviewed'
+  | 'endorsementReviewIsOwn'
+  | 'endorserClubUnverified'
+  | 'selfEndorsement'
+  | 'tooManyAttributes';

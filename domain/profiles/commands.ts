@@ -1,3 +1,45 @@
-import type {CommandContracts} from '../command';
+import {z} from 'zod/v3';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {MAX_NAME_LENGTH} from '../limits';
+import {
+  createTextSchema,
+  cursorSchema,
+  emptySchema,
+  idSchema,
+} from '../schemas';
+import type {CareerRow} from './career';
+import {FOLLOW_DIRECTIONS, type ProfileSummary} from './types';
 
-export const profilesCommands = {} as const satisfies CommandContracts;
+const userSchema = z.object({userId: idSchema}).strict();
+
+export const profilesCommands = {
+  getCareer: {
+    access: 'public',
+    input: userSchema,
+    result: declareResult<CareerRow[]>(),
+  },
+  listFollows: {
+    access: 'active',
+    input: userSchema.extend({
+      direction: z.enum(FOLLOW_DIRECTIONS),
+      cursor: cursorSchema,
+    }),
+    result: declareResult<Page<ProfileSummary>>(),
+  },
+  searchProfiles: {
+    access: 'active',
+    input: z
+      .object({
+        query: createTextSchema({maxLength: MAX_NAME_LENGTH}),
+        kind: z.enum(['player', 'club']).nullable().default(null),
+        cursor: cursorSchema,
+      })
+      .strict(),
+    result: declareResult<Page<ProfileSummary>>(),
+  },
+  listSuggestedPlayers: {
+    access: 'active',
+    input: emptySchema,
+    result: declareResult<ProfileSummary[]>(),
+  },
+} as const satisfies CommandContracts;

@@ -1,5 +1,6 @@
 import type {Identity} from '../accounts/registration';
 import type {Account} from '../accounts/types';
+import {getLinkPath} from '../links';
 import type {Profile, ProfileSummary} from './types';
 
 export function createProfile(account: Account, identity: Identity): Profile {
@@ -39,4 +40,12 @@ export function toProfileSummary(profile: Profile): ProfileSummary {
     isMinor: profile.isMinor,
     isVerified: profile.isVerified,
   };
+}
+
+/** Returns the link path of a player's profile or a club's page. */
+export function getProfilePath({
+  userId,
+  kind,
+}: Pick<Profile, 'userId' | 'kind'>): string {
+  return getLinkPath(kind === 'club' ? 'club' : 'profile', userId);
 }

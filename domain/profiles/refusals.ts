@@ -1,1 +1,7 @@
-export type ProfilesRefusalCode = never;
+export type ProfilesRefusalCode =
+  | 'careerLimitReached'
+  | 'careerStatisticInvalid'
+  | 'heightInvalid'
+  | 'seasonInFuture'
+  | 'seasonInvalid'
+  | 'weightInvalid';

@@ -2,8 +2,11 @@ import type {AccountState} from '../accounts/types';
 import type {PlayStyle} from '../endorsements/types';
 import type {Position} from './positions';
 
-export type Foot = 'left' | 'right' | 'both';
-export type Availability = 'weekday_evening' | 'weekend';
+export const FEET = ['left', 'right', 'both'] as const;
+export type Foot = (typeof FEET)[number];
+
+export const AVAILABILITIES = ['weekday_evening', 'weekend'] as const;
+export type Availability = (typeof AVAILABILITIES)[number];
 
 /**
  * profiles/{userId}. Every account has one. A club's is written only by the
@@ -51,3 +54,6 @@ export interface Follow {
   followerId: string;
   followeeId: string;
 }
+
+export const FOLLOW_DIRECTIONS = ['followers', 'following'] as const;
+export type FollowDirection = (typeof FOLLOW_DIRECTIONS)[number];

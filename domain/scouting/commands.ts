@@ -1,3 +1,19 @@
-import type {CommandContracts} from '../command';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {cursorSchema} from '../schemas';
+import {toIssueMessage} from '../validation';
+import {scoutingFilterSchema} from './filter';
+import type {ScoutedPlayer} from './types';
 
-export const scoutingCommands = {} as const satisfies CommandContracts;
+export const scoutingCommands = {
+  scoutPlayers: {
+    access: 'active',
+    roles: ['club_manager'],
+    input: scoutingFilterSchema
+      .extend({cursor: cursorSchema})
+      .refine(
+        ({minAge, maxAge}) => minAge <= maxAge,
+        toIssueMessage('ageRangeInvalid'),
+      ),
+    result: declareResult<Page<ScoutedPlayer>>(),
+  },
+} as const satisfies CommandContracts;

@@ -1,1 +1,1 @@
-export type ScoutingRefusalCode = never;
+export type ScoutingRefusalCode = 'ageRangeInvalid';

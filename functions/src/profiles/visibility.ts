@@ -1,5 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import type {Profile} from '../../../domain/profiles/types';
+import {Refusal} from '../../../domain/refusal';
 import {canViewProfile, type Viewer} from '../../../domain/visibility';
 import {getBlockRef} from '../blocks/store';
 import {readDocuments, type Reader} from '../core/firestore';
@@ -51,4 +52,18 @@ export async function readVisibleProfiles(
     }
   });
   return visibleProfiles;
+}
+
+export async function requireVisibleProfile(
+  db: Firestore,
+  viewer: Viewer,
+  userId: string,
+  options?: VisibilityOptions,
+): Promise<Profile> {
+  const profiles = await readVisibleProfiles(db, viewer, [userId], options);
+  const profile = profiles.get(userId);
+  if (!profile) {
+    throw new Refusal('profileNotAvailable');
+  }
+  return profile;
 }

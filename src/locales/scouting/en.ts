@@ -1,6 +1,30 @@
 import type {ScoutingRefusalCode} from '../../../domain/scouting/refusals';
 import type tr from './tr';
 
-export default {} satisfies typeof tr;
+export default {
+  clear: 'Clear',
+  clearFilters: 'Clear filters',
+  any: 'Any',
+  position: 'Position',
+  ageRange: 'Age range',
+  ageRangeHint: 'Tap the youngest age, then the oldest.',
+  anyAge: 'Any age',
+  attribute: 'PlayStyle',
+  minorsHint: 'Under 18: only those who follow your club.',
+  playerCount_one: '{{count}} player',
+  playerCount_other: '{{count}} players',
+  partialPlayerCount: '{{count}}+ players',
+  sortedByAttribute: 'By {{attribute}} points',
+  sortedByTotal: 'By total points',
+  age: 'Age {{age}}',
+  feet: {left: 'Left foot', right: 'Right foot', both: 'Both feet'},
+  noClub: 'No club',
+  followsClub: 'Follows your club',
+  emptyTitle: 'No players match',
+  emptyMessage:
+    'Widen the filters, or post an opening so that players come to you.',
+} satisfies typeof tr;
 
-export const refusals: Record<ScoutingRefusalCode, string> = {};
+export const refusals: Record<ScoutingRefusalCode, string> = {
+  ageRangeInvalid: "The youngest age can't be above the oldest.",
+};

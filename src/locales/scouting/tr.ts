@@ -1,5 +1,28 @@
 import type {ScoutingRefusalCode} from '../../../domain/scouting/refusals';
 
-export default {};
+export default {
+  clear: 'Temizle',
+  clearFilters: 'Filtreleri temizle',
+  any: 'Tümü',
+  position: 'Mevki',
+  ageRange: 'Yaş aralığı',
+  ageRangeHint: 'Önce en küçük, sonra en büyük yaşa dokun.',
+  anyAge: 'Tüm yaşlar',
+  attribute: 'PlayStyle',
+  minorsHint: '18 yaş altı: yalnızca kulübünü takip edenler.',
+  playerCount_one: '{{count}} oyuncu',
+  playerCount_other: '{{count}} oyuncu',
+  partialPlayerCount: '{{count}}+ oyuncu',
+  sortedByAttribute: '{{attribute}} puanına göre',
+  sortedByTotal: 'Toplam puana göre',
+  age: '{{age}} yaş',
+  feet: {left: 'Sol ayak', right: 'Sağ ayak', both: 'İki ayak'},
+  noClub: 'Kulübü yok',
+  followsClub: 'Kulübünü takip ediyor',
+  emptyTitle: 'Uyan oyuncu yok',
+  emptyMessage: 'Filtreleri genişlet ya da ilan ver, oyuncular sana başvursun.',
+};
 
-export const refusals: Record<ScoutingRefusalCode, string> = {};
+export const refusals: Record<ScoutingRefusalCode, string> = {
+  ageRangeInvalid: 'En küçük yaş, en büyük yaşı geçemez.',
+};

@@ -1,0 +1,88 @@
+const tr = {
+  positions: {
+    GK: 'Kaleci',
+    CB: 'Stoper',
+    FB: 'Bek',
+    DM: 'Ön libero',
+    CM: 'Merkez orta saha',
+    AM: 'Ofansif orta saha',
+    W: 'Kanat',
+    ST: 'Santrfor',
+  },
+  attributes: {
+    speed: 'Hız',
+    passer: 'Pas',
+    finisher: 'Şut',
+    dribbler: 'Çalım',
+    header: 'Kafa',
+    reflexes: 'Refleks',
+    tackler: 'Top kapma',
+    stamina: 'Dayanıklılık',
+    vision: 'Oyun görüşü',
+  },
+  badges: {bronze: 'Bronz', silver: 'Gümüş', gold: 'Altın'},
+  facts: {
+    foot: 'Ayak',
+    height: 'Boy',
+    weight: 'Kilo',
+    availability: 'Müsaitlik',
+  },
+  feet: {left: 'Sol', right: 'Sağ', both: 'Çift'},
+  availabilities: {weekday_evening: 'Hafta içi akşam', weekend: 'Hafta sonu'},
+  careerTable: {
+    title: 'Kariyer',
+    season: 'Sezon',
+    club: 'Kulüp',
+    matches: 'Maç',
+    goals: 'Gol',
+    assists: 'Asist',
+    total: 'Toplam',
+    confirmed: 'Kulüp kadrosuyla doğrulandı',
+  },
+};
+
+const en: typeof tr = {
+  positions: {
+    GK: 'Goalkeeper',
+    CB: 'Centre-back',
+    FB: 'Full-back',
+    DM: 'Defensive midfielder',
+    CM: 'Central midfielder',
+    AM: 'Attacking midfielder',
+    W: 'Winger',
+    ST: 'Striker',
+  },
+  attributes: {
+    speed: 'Speed',
+    passer: 'Passer',
+    finisher: 'Finisher',
+    dribbler: 'Dribbler',
+    header: 'Header',
+    reflexes: 'Reflexes',
+    tackler: 'Tackler',
+    stamina: 'Stamina',
+    vision: 'Vision',
+  },
+  badges: {bronze: 'Bronze', silver: 'Silver', gold: 'Gold'},
+  facts: {
+    foot: 'Foot',
+    height: 'Height',
+    weight: 'Weight',
+    availability: 'Availability',
+  },
+  feet: {left: 'Left', right: 'Right', both: 'Both'},
+  availabilities: {weekday_evening: 'Weekday evenings', weekend: 'Weekends'},
+  careerTable: {
+    title: 'Career',
+    season: 'Season',
+    club: 'Club',
+    matches: 'Played',
+    goals: 'Goals',
+    assists: 'Assists',
+    total: 'Total',
+    confirmed: "Confirmed by the club's roster",
+  },
+};
+
+/** The terms that a profile uses both in the app and on its public page. */
+export const PROFILE_LABELS = {tr, en};

@@ -1,0 +1,63 @@
+import {MAX_NAME_LENGTH} from '../../../domain/limits';
+import {MAX_BIO_LENGTH} from '../../../domain/profiles/details';
+import type {Profile} from '../../../domain/profiles/types';
+import {cleanLine, cleanText} from '../../../domain/text';
+import type {DocumentEvent} from '../core/area';
+import type {Context} from '../core/context';
+import {readDocument} from '../core/firestore';
+import {maskPublicText} from './maskText';
+import {createSearchCard} from './search';
+import {getProfileRef, getSearchCards} from './store';
+
+const WATCHED_FIELDS: (keyof Profile)[] = [
+  'displayName',
+  'bio',
+  'accountState',
+  'hidden',
+];
+
+/** Replaces a name that consists of invisible characters only. */
+const FALLBACK_NAME = '?';
+
+function sanitiseText(profile: Profile): Pick<Profile, 'displayName' | 'bio'> {
+  return {
+    displayName:
+      maskPublicText(cleanLine(profile.displayName), profile).slice(
+        0,
+        MAX_NAME_LENGTH,
+      ) || FALLBACK_NAME,
+    bio: maskPublicText(cleanText(profile.bio), profile).slice(
+      0,
+      MAX_BIO_LENGTH,
+    ),
+  };
+}
+
+/** Masks contact details that a player wrote directly, and updates the search card. */
+export async function handleProfileWrite(
+  {db}: Context,
+  {documentId: userId, before, after}: DocumentEvent,
+): Promise<void> {
+  if (WATCHED_FIELDS.every(field => before?.[field] === after?.[field])) {
+    return;
+  }
+  const profileRef = getProfileRef(db, userId);
+  const cardRef = getSearchCards(db).doc(userId);
+  await db.runTransaction(async transaction => {
+    const profile = await readDocument(transaction, profileRef);
+    if (!profile) {
+      transaction.delete(cardRef);
+      return;
+    }
+    const {displayName, bio} =
+      profile.kind === 'player' ? sanitiseText(profile) : profile;
+    if (displayName !== profile.displayName || bio !== profile.bio) {
+      transaction.update(profileRef, {displayName, bio});
+    }
+    if (profile.accountState === 'active' && !profile.hidden) {
+      transaction.set(cardRef, createSearchCard({...profile, displayName}));
+    } else {
+      transaction.delete(cardRef);
+    }
+  });
+}

@@ -1,0 +1,19 @@
+import {Children, type PropsWithChildren, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../styles/tokens';
+
+/** Lays its children out in three equal columns. */
+export default function TileGrid({children}: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, child => (
+        <View style={styles.cell}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
+  cell: {width: '33.33%', padding: spacing.xs},
+});

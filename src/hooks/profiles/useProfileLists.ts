@@ -1,0 +1,50 @@
+import {useEffect, useState} from 'react';
+import {getQueryTerm} from '../../../domain/profiles/search';
+import type {
+  FollowDirection,
+  ProfileSummary,
+} from '../../../domain/profiles/types';
+import {searchKey} from '../../../domain/text';
+import {
+  getFollowListResource,
+  getSearchResource,
+  getSuggestionsResource,
+} from '../../services/profiles/resources';
+import {
+  usePagedResource,
+  useResource,
+  type PagedResourceState,
+  type ResourceState,
+} from '../core/useResource';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function useSuggestedPlayers(): ResourceState<ProfileSummary[]> {
+  return useResource(getSuggestionsResource());
+}
+
+export function useFollowList(
+  userId: string,
+  direction: FollowDirection,
+): PagedResourceState<ProfileSummary> {
+  return usePagedResource(getFollowListResource(userId, direction));
+}
+
+/** Searches once typing pauses. Returns null while `text` is too short. */
+export function useProfileSearch(
+  text: string,
+  kind: ProfileSummary['kind'] | null,
+): PagedResourceState<ProfileSummary> | null {
+  const [query, setQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setQuery(searchKey(text)),
+      SEARCH_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [text]);
+  const state = usePagedResource(
+    getQueryTerm(query) === null ? null : getSearchResource(query, kind),
+  );
+  return getQueryTerm(text) === null ? null : state;
+}
