@@ -1,2 +1,3 @@
 export const TERMS_VERSION = '2027-01-08';
 export const PRIVACY_NOTICE_VERSION = '2027-01-08';
+export const CHILD_SAFETY_VERSION = '2027-01-08';

@@ -1,9 +1,20 @@
 import {z} from 'zod/v3';
-import {declareResult, type CommandContracts} from '../command';
-import {idSchema} from '../schemas';
-import {MAX_UNREAD_NOTICES} from './types';
+import {declareResult, type CommandContracts, type Page} from '../command';
+import {cursorSchema, idSchema} from '../schemas';
+import {MAX_UNREAD_NOTICES, type NoticeItem} from './types';
 
 export const noticesCommands = {
+  listNotices: {
+    access: 'active',
+    input: z.object({cursor: cursorSchema}).strict(),
+    result: declareResult<Page<NoticeItem>>(),
+  },
+  /** Returns null for a notice that the caller's inbox would not list. */
+  getNotice: {
+    access: 'active',
+    input: z.object({noticeId: idSchema}).strict(),
+    result: declareResult<NoticeItem | null>(),
+  },
   markNoticesRead: {
     access: 'active',
     input: z

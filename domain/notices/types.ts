@@ -1,12 +1,22 @@
+import type {Match} from '../matches/types';
+import type {ProfileSummary} from '../profiles/types';
+import {MINUTE_MS} from '../time';
+
+export const NOTICE_TOPICS = [
+  'matches',
+  'matchAlerts',
+  'messages',
+  'clubs',
+  'endorsements',
+  'social',
+  'moderation',
+] as const;
+
 /** The group that a user can mute, and that selects the tab whose badge counts the notice. */
-export type NoticeTopic =
-  | 'matches'
-  | 'matchAlerts'
-  | 'messages'
-  | 'clubs'
-  | 'endorsements'
-  | 'social'
-  | 'moderation';
+export type NoticeTopic = (typeof NOTICE_TOPICS)[number];
+
+/** The topics that can have urgent kinds. */
+export const MAIL_TOPICS = ['matches', 'clubs'] as const;
 
 /** The entity that a notice's `targetId` identifies. */
 export type NoticeTargetType =
@@ -20,32 +30,38 @@ export type NoticeTargetType =
   | 'share'
   | 'moderationAction';
 
-interface NoticeKindDefinition {
+interface NoticeKindDefinition<IsUrgent extends boolean> {
   topic: NoticeTopic;
   targetType: NoticeTargetType;
   /** An urgent notice that stays unread is also sent by e-mail. */
-  isUrgent: boolean;
+  isUrgent: IsUrgent;
 }
 
 function defineKind(
   topic: NoticeTopic,
   targetType: NoticeTargetType,
-  priority: 'normal' | 'urgent' = 'normal',
-): NoticeKindDefinition {
-  return {topic, targetType, isUrgent: priority === 'urgent'};
+): NoticeKindDefinition<false> {
+  return {topic, targetType, isUrgent: false};
+}
+
+function defineUrgentKind(
+  topic: (typeof MAIL_TOPICS)[number],
+  targetType: NoticeTargetType,
+): NoticeKindDefinition<true> {
+  return {topic, targetType, isUrgent: true};
 }
 
 export const NOTICE_KINDS = {
-  responseReceived: defineKind('matches', 'match', 'urgent'),
-  responseApproved: defineKind('matches', 'match', 'urgent'),
+  responseReceived: defineUrgentKind('matches', 'match'),
+  responseApproved: defineUrgentKind('matches', 'match'),
   responseDeclined: defineKind('matches', 'match'),
-  playerRemoved: defineKind('matches', 'match', 'urgent'),
-  playerWithdrew: defineKind('matches', 'match', 'urgent'),
-  slotOpened: defineKind('matches', 'match', 'urgent'),
-  matchChanged: defineKind('matches', 'match', 'urgent'),
-  matchCancelled: defineKind('matches', 'match', 'urgent'),
-  matchInvitation: defineKind('matches', 'match', 'urgent'),
-  matchReminder: defineKind('matches', 'match', 'urgent'),
+  playerRemoved: defineUrgentKind('matches', 'match'),
+  playerWithdrew: defineUrgentKind('matches', 'match'),
+  slotOpened: defineUrgentKind('matches', 'match'),
+  matchChanged: defineUrgentKind('matches', 'match'),
+  matchCancelled: defineUrgentKind('matches', 'match'),
+  matchInvitation: defineUrgentKind('matches', 'match'),
+  matchReminder: defineUrgentKind('matches', 'match'),
   matchPlayed: defineKind('matches', 'match'),
   matchAlert: defineKind('matchAlerts', 'match'),
   requestReceived: defineKind('messages', 'messageRequest'),
@@ -53,11 +69,11 @@ export const NOTICE_KINDS = {
   messageReceived: defineKind('messages', 'conversation'),
   applicationReceived: defineKind('clubs', 'announcement'),
   applicationShortlisted: defineKind('clubs', 'application'),
-  applicationOffered: defineKind('clubs', 'application', 'urgent'),
+  applicationOffered: defineUrgentKind('clubs', 'application'),
   applicationRejected: defineKind('clubs', 'application'),
   offerAccepted: defineKind('clubs', 'announcement'),
   offerDeclined: defineKind('clubs', 'announcement'),
-  rosterInvitation: defineKind('clubs', 'club', 'urgent'),
+  rosterInvitation: defineUrgentKind('clubs', 'club'),
   rosterJoined: defineKind('clubs', 'club'),
   rosterLeft: defineKind('clubs', 'club'),
   rosterRemoved: defineKind('clubs', 'club'),
@@ -75,6 +91,14 @@ export const NOTICE_KINDS = {
 
 export type NoticeKind = keyof typeof NOTICE_KINDS;
 
+export type UrgentNoticeKind = {
+  [Kind in NoticeKind]: (typeof NOTICE_KINDS)[Kind]['isUrgent'] extends true
+    ? Kind
+    : never;
+}[NoticeKind];
+
+export const URGENT_MAIL_DELAY_MS = 5 * MINUTE_MS;
+
 /** notices/{id}. It holds ids only: names are looked up when it is shown. */
 export interface Notice {
   id: string;
@@ -84,7 +108,21 @@ export interface Notice {
   actorId: string | null;
   targetId: string;
   isRead: boolean;
+  /** When an urgent notice is mailed if it is still unread. Null for other kinds, and afterwards. */
+  mailAt: number | null;
   createdAt: number;
+}
+
+/** A notice with what its recipient may see of the actor and the match. */
+export interface NoticeItem {
+  notice: Notice;
+  actor: ProfileSummary | null;
+  match: Pick<Match, 'startsAt' | 'neighbourhood'> | null;
+}
+
+/** A newer server can write a kind that this version of the app does not know. */
+export function isKnownNotice({kind}: Notice): boolean {
+  return kind in NOTICE_KINDS;
 }
 
 /** Badges count at most this many unread notices. */

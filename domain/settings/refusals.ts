@@ -1,1 +1,1 @@
-export type SettingsRefusalCode = never;
+export type SettingsRefusalCode = 'deletionNotConfirmed';

@@ -10,7 +10,10 @@ export async function markNoticesRead(
     const references = noticeIds.map(id => getNotices(db).doc(id));
     for (const notice of await readDocuments(transaction, references)) {
       if (notice?.recipientId === callerId) {
-        transaction.update(getNotices(db).doc(notice.id), {isRead: true});
+        transaction.update(getNotices(db).doc(notice.id), {
+          isRead: true,
+          mailAt: null,
+        });
       }
     }
   });

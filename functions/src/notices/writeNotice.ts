@@ -1,4 +1,8 @@
-import type {Notice} from '../../../domain/notices/types';
+import {
+  NOTICE_KINDS,
+  URGENT_MAIL_DELAY_MS,
+  type Notice,
+} from '../../../domain/notices/types';
 import type {Context} from '../core/context';
 import {deriveId} from '../core/crypto';
 import type {Writer} from '../core/firestore';
@@ -29,6 +33,7 @@ export function writeNotice(
     actorId,
     targetId,
     isRead: false,
+    mailAt: NOTICE_KINDS[kind].isUrgent ? now + URGENT_MAIL_DELAY_MS : null,
     createdAt: now,
   });
 }

@@ -1,6 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {createContext, useContext, useEffect, useEffectEvent} from 'react';
 import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+} from 'react';
+import {
+  isKnownNotice,
   NOTICE_KINDS,
   type Notice,
   type NoticeTargetType,
@@ -23,7 +30,8 @@ export function useUnreadNoticesListener(): Notice[] {
     account?.accountState === 'active'
       ? getUnreadNoticesResource(account.id)
       : null;
-  return useLiveResource(resource).data ?? NO_NOTICES;
+  const {data} = useLiveResource(resource);
+  return useMemo(() => data?.filter(isKnownNotice) ?? NO_NOTICES, [data]);
 }
 
 export function useUnreadNotices(): Notice[] {

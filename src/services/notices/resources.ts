@@ -1,20 +1,22 @@
-import {collection, limit, orderBy, query, where} from 'firebase/firestore';
-import {MAX_UNREAD_NOTICES, type Notice} from '../../../domain/notices/types';
-import {createQueryResource, type LiveResource} from '../core/resources';
+import type {Notice, NoticeItem} from '../../../domain/notices/types';
+import {createUnreadNoticesQuery} from '../../platform/listenerGateway';
+import {
+  createPagedCommandResource,
+  createQueryResource,
+  type LiveResource,
+  type PagedResource,
+} from '../core/resources';
 
 export function getUnreadNoticesResource(
   userId: string,
 ): LiveResource<Notice[]> {
   return createQueryResource(
     ['unreadNotices'],
-    db =>
-      query(
-        collection(db, 'notices'),
-        where('recipientId', '==', userId),
-        where('isRead', '==', false),
-        orderBy('createdAt', 'desc'),
-        limit(MAX_UNREAD_NOTICES),
-      ),
+    db => createUnreadNoticesQuery(db, userId),
     {isMirrored: true},
   );
+}
+
+export function getInboxResource(): PagedResource<NoticeItem> {
+  return createPagedCommandResource('listNotices', {}, {isMirrored: true});
 }

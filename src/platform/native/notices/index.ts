@@ -1,8 +1,27 @@
-import type {NoticesPlatform} from '../../notices';
+import notifee, {AuthorizationStatus} from '@notifee/react-native';
+import {createListenerGateway} from '../../listenerGateway';
+import type {NoticesPlatform, PushPermission} from '../../notices';
 import type {FirebaseClients} from '../../types';
+import {createNotifeeNotices} from './notifeeNotices';
+
+async function getPermission(): Promise<PushPermission> {
+  const {authorizationStatus} = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undetermined';
+  }
+  return authorizationStatus === AuthorizationStatus.DENIED
+    ? 'denied'
+    : 'granted';
+}
 
 export function createNativeNotices(
-  _firebase: FirebaseClients,
+  firebase: FirebaseClients,
 ): NoticesPlatform {
-  return {};
+  return {
+    pushGateway: createListenerGateway(firebase, {
+      getPermission,
+      requestPermission: () => notifee.requestPermission(),
+    }),
+    localNotices: createNotifeeNotices(),
+  };
 }

@@ -1,0 +1,100 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {
+  MAX_UNREAD_NOTICES,
+  NOTICE_KINDS,
+  type Notice,
+} from '../../../domain/notices/types';
+import {getAccountRef} from '../accounts/store';
+import type {Context} from '../core/context';
+import {forEachBatch, readDocuments, readQuery} from '../core/firestore';
+import type {Mail} from '../mail/mailer';
+import {enqueueMail} from '../mail/mailQueue';
+import {getSettingsRef} from '../settings/store';
+import {createUrgentMail} from './mails';
+import {resolveNotices, type ResolvedNotice} from './resolveNotices';
+import {getNotices} from './store';
+
+function isObsolete({notice, match}: ResolvedNotice, now: number): boolean {
+  if (!match) {
+    return false;
+  }
+  return match.state === 'cancelled'
+    ? notice.kind !== 'matchCancelled'
+    : match.startsAt <= now;
+}
+
+/** Returns null if the recipient is inactive, or none of `notices` is left to send. */
+async function composeMail(
+  context: Context,
+  recipientId: string,
+  notices: Notice[],
+): Promise<Mail | null> {
+  const {db, config, now} = context;
+  const [account, settings] = await readDocuments(db, [
+    getAccountRef(db, recipientId),
+    getSettingsRef(db, recipientId),
+  ]);
+  if (account?.accountState !== 'active' || !settings) {
+    return null;
+  }
+  const resolvedNotices = await resolveNotices(
+    {...context, caller: account, callerId: recipientId, ipAddress: 'unknown'},
+    notices.filter(
+      ({kind}) => !settings.mutedMailTopics.includes(NOTICE_KINDS[kind].topic),
+    ),
+  );
+  const currentNotices = resolvedNotices.filter(
+    notice => !isObsolete(notice, now),
+  );
+  return currentNotices.length > 0
+    ? {
+        to: account.email,
+        ...createUrgentMail(
+          currentNotices,
+          settings.language,
+          config.publicUrl,
+        ),
+      }
+    : null;
+}
+
+async function mailDueNotices(
+  context: Context,
+  transaction: Transaction,
+  recipientId: string,
+): Promise<void> {
+  const {db, now} = context;
+  const notices = await readQuery(
+    getNotices(db)
+      .where('recipientId', '==', recipientId)
+      .where('mailAt', '<=', now)
+      .orderBy('mailAt', 'desc')
+      .limit(MAX_UNREAD_NOTICES),
+    transaction,
+  );
+  const mail = await composeMail(context, recipientId, notices);
+  for (const {id} of notices) {
+    transaction.update(getNotices(db).doc(id), {mailAt: null});
+  }
+  if (mail) {
+    enqueueMail(context, transaction, mail, recipientId);
+  }
+}
+
+/** Sends each recipient one mail for their urgent notices that are still unread at `mailAt`. */
+export function mailUrgentNotices(context: Context): Promise<void> {
+  const {db, now} = context;
+  return forEachBatch(
+    getNotices(db).where('mailAt', '<=', now),
+    async documents => {
+      const recipientIds = new Set(
+        documents.map(document => document.data().recipientId),
+      );
+      for (const recipientId of recipientIds) {
+        await db.runTransaction(transaction =>
+          mailDueNotices(context, transaction, recipientId),
+        );
+      }
+    },
+  );
+}

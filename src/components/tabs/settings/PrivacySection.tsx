@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Binoculars from 'lucide-react-native/icons/binoculars';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  REQUEST_AUDIENCES,
+  type UserSettings,
+} from '../../../../domain/settings/types';
+import {useOwnProfile} from '../../../hooks/accounts/useAccount';
+import {useUpdateSettings} from '../../../hooks/settings/useSettings';
+import SwitchRow from '../../ui/SwitchRow';
+import ChoiceRow from './ChoiceRow';
+import LinkRow from './LinkRow';
+import SettingsSection from './SettingsSection';
+
+export default function PrivacySection({
+  settings,
+}: {
+  settings: UserSettings;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isMinor, kind} = useOwnProfile();
+  const updateSettings = useUpdateSettings();
+  return (
+    <SettingsSection
+      title={t('settings.privacy.title')}
+      footnote={isMinor ? t('settings.privacy.minorFootnote') : undefined}>
+      {kind === 'player' && (
+        <SwitchRow
+          icon={Binoculars}
+          label={t('settings.privacy.scouting')}
+          description={t('settings.privacy.scoutingDescription')}
+          value={settings.shownInScouting}
+          onChange={shownInScouting => updateSettings({shownInScouting})}
+        />
+      )}
+      <ChoiceRow
+        icon={MessageCircle}
+        label={t('settings.privacy.requests')}
+        value={settings.requestsFrom}
+        options={REQUEST_AUDIENCES.map(value => ({
+          value,
+          label: t(`settings.privacy.audiences.${value}`),
+        }))}
+        onChange={requestsFrom => updateSettings({requestsFrom})}
+      />
+      <LinkRow
+        icon={Ban}
+        label={t('settings.privacy.blocked')}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
+    </SettingsSection>
+  );
+}
