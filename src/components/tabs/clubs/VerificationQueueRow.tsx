@@ -1,0 +1,96 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {VerificationQueueItem} from '../../../../domain/clubs/types';
+import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
+import {useDisclosure} from '../../../hooks/core/useDisclosure';
+import {commonStyles} from '../../../styles/commonStyles';
+import {colors} from '../../../styles/tokens';
+import {joinDetails} from '../../../utils/formatProfile';
+import {formatDayAndTime, formatElapsedTime} from '../../../utils/formatTime';
+import Avatar from '../../ui/Avatar';
+import Button from '../../ui/Button';
+import Column from '../../ui/Column';
+import EqualColumns from '../../ui/EqualColumns';
+import Row from '../../ui/Row';
+import Tag from '../../ui/Tag';
+import Typography from '../../ui/Typography';
+import DocumentLinks from './DocumentLinks';
+import RejectionSheet from './RejectionSheet';
+
+interface Props {
+  item: VerificationQueueItem;
+  now: number;
+}
+
+/** The name is never truncated, because the moderator compares it with the documents. */
+export default function VerificationQueueRow({
+  item: {request, club},
+  now,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const rejectionSheet = useDisclosure();
+  const {clubId, submittedAt, dueAt} = request;
+  const name = club.displayName;
+  const approve = useClubCommand('approveVerification', {
+    successMessage: t('clubs.queue.approve.done'),
+    confirmation: {
+      title: t('clubs.queue.approve.title', {name}),
+      message: t('clubs.queue.approve.message'),
+      confirmLabel: t('clubs.queue.approve.action'),
+    },
+  });
+  return (
+    <Column
+      role="group"
+      aria-label={name}
+      style={[
+        commonStyles.padded,
+        commonStyles.borderBottom,
+        dueAt <= now && styles.overdue,
+      ]}>
+      <Row gap="md">
+        <Avatar profile={club} />
+        <Column gap="none" style={commonStyles.fill}>
+          <Typography variant="bodyStrong">{name}</Typography>
+          <Typography variant="meta" color="muted">
+            {joinDetails(club.city, formatElapsedTime(submittedAt, now))}
+          </Typography>
+        </Column>
+        <Tag
+          icon={Clock}
+          tone={dueAt <= now ? 'danger' : 'neutral'}
+          label={formatDayAndTime(dueAt, now)}
+        />
+      </Row>
+      <DocumentLinks urls={request.docUrls} />
+      <EqualColumns>
+        <Button
+          variant="outline"
+          size="small"
+          label={t('clubs.queue.reject.action')}
+          accessibilityLabel={`${t('clubs.queue.reject.action')}: ${name}`}
+          isDisabled={approve.isPending}
+          onPress={rejectionSheet.open}
+        />
+        <Button
+          size="small"
+          label={t('clubs.queue.approve.action')}
+          accessibilityLabel={`${t('clubs.queue.approve.action')}: ${name}`}
+          isLoading={approve.isPending}
+          onPress={() => approve.run({clubId, submittedAt})}
+        />
+      </EqualColumns>
+      <RejectionSheet
+        request={request}
+        isOpen={rejectionSheet.isOpen}
+        onClose={rejectionSheet.close}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overdue: {backgroundColor: colors.dangerWash},
+});
