@@ -10,6 +10,7 @@ import {getAccountRef} from '../accounts/store';
 import type {Context, TokenContext} from '../core/context';
 import {readDocument} from '../core/firestore';
 import {getShareRef} from '../feed/store';
+import {isMediaReported} from '../moderation/evidence';
 import {readVisibleProfiles} from '../profiles/visibility';
 import {readUpload, type Upload} from './store';
 
@@ -46,7 +47,11 @@ async function canOpenUpload(
 ): Promise<boolean> {
   const viewer = toViewer(account);
   const isModerator = viewer.isActive && account?.role === 'moderator';
-  if (isModerator && upload.usage?.type === 'verificationDocument') {
+  if (
+    isModerator &&
+    (upload.usage?.type === 'verificationDocument' ||
+      (await isMediaReported(db, toMediaUrl(upload.id))))
+  ) {
     return true;
   }
   const isReleased = upload.deleteAt !== null && upload.deleteAt <= now;

@@ -1,12 +1,17 @@
+import {toMediaUrl} from '../../../domain/media/urls';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/firestore';
+import {isMediaUnderReview} from '../moderation/evidence';
 import {getUploads} from './store';
 
-/** Deletes the file and then its record. */
+/** Deletes the file and then its record. An open report defers both to a later sweep. */
 export async function deleteUpload(
   {db, media}: Context,
   mediaId: string,
 ): Promise<void> {
+  if (await isMediaUnderReview(db, toMediaUrl(mediaId))) {
+    return;
+  }
   await media.blobStore.deleteBlob(mediaId);
   await getUploads(db).doc(mediaId).delete();
 }

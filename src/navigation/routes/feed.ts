@@ -1,1 +1,25 @@
-export const feedRoutes = {tabs: {}, active: {}, public: {}};
+import House from 'lucide-react-native/icons/house';
+import CommentsScreen from '../../screens/tabs/feed/CommentsScreen';
+import ComposeShareScreen from '../../screens/tabs/feed/ComposeShareScreen';
+import FeedScreen from '../../screens/tabs/feed/FeedScreen';
+import {identifyByParam} from '../screenId';
+import {createTabOptions} from '../tabOptions';
+
+export const feedRoutes = {
+  tabs: {
+    Feed: {
+      screen: FeedScreen,
+      linking: 'feed',
+      options: createTabOptions({labelKey: 'feed', icon: House}),
+    },
+  },
+  active: {
+    ComposeShare: ComposeShareScreen,
+    Comments: {
+      screen: CommentsScreen,
+      linking: 'comments/:shareId',
+      getId: identifyByParam('shareId'),
+    },
+  },
+  public: {},
+};

@@ -20,13 +20,9 @@ function getPath(name: string): string {
   return `${DRAFT_DIRECTORY}/${name}`;
 }
 
-/**
- * AVPlayer needs a clip's extension. Images get none, because iOS networking
- * re-encodes a request body whose path ends in .jpg or .png at full quality.
- */
+/** Keeps the extension, without which AVPlayer does not open a clip. */
 function createName(sourcePath: string): string {
-  const extension =
-    /\.(mp4|m4v|mov)$/i.exec(sourcePath)?.[0].toLowerCase() ?? '';
+  const extension = /\.\w{1,5}$/.exec(sourcePath)?.[0].toLowerCase() ?? '';
   return `${Date.now()}-${Math.random().toString(36).slice(2)}${extension}`;
 }
 

@@ -1,0 +1,30 @@
+import type {ReactElement, Ref} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {colors} from '../../../styles/tokens';
+
+/** A multi-line input without a frame, for shares and comments. */
+export default function PlainTextInput({
+  style,
+  ...inputProps
+}: TextInputProps & {ref?: Ref<TextInput>}): ReactElement {
+  return (
+    <TextInput
+      multiline
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.accent}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: colors.ink,
+    textAlignVertical: 'top',
+  },
+});
