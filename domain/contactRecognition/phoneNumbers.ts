@@ -4,7 +4,7 @@ import {listPhoneCandidates, type PhoneCandidate} from './phoneCandidates';
 import turkishMetadata from './phoneMetadata.generated.json';
 
 const PHONE_CUE =
-  /\b(?:numaram\w*|numarasi|numaradan|nom|tel|telim|tlf|telefon\w*|cep|cebim|cepten|gsm|hattim?|ara(?:yin|rsin|sana|yabilir\w*)?|caldir\w*|ulas\w*|iletisim|irtibat|kaydet|[wv]h?ats?ap\w*|wp\w{0,3}|sms|number|phone|mobile|cell|landline|call|ring|text|txt|hmu|dial)\b/;
+  /\b(?:numaram\w*|numarasi|numaradan|nom|tel|telim|tlf|telefon\w*|cep|cebim|cepten|gsm|hattim?|ara(?:yin|rsin|sana|yabilir\w*)?|caldir\w*|ulas[ai]\w*|iletisim|irtibat|kaydet|[wv]h?ats?ap\w*|wp\w{0,3}|sms|number|phone|mobile|cell|landline|call|ring|text|txt|hmu|dial)\b/;
 const REFERENCE_LABEL =
   /\b(?:iban|tr|tc|kimlik|lisans|licen[cs]e|siparis|order|rezervasyon|booking|ref|reference|takip|tracking|kodu?|code|bilet|ticket|dekont|fatura|sicil|seri|id)\b[a-z :#.]{0,14}$|\btr$/;
 const UNIT =
@@ -44,7 +44,9 @@ function isPrefixedMobileNumber(candidate: PhoneCandidate): boolean {
   }
   if (isInterrupted) {
     return (
-      groups.slice(0, 2).some(group => /^0?5\d\d/.test(group.digits)) &&
+      groups
+        .slice(0, 2)
+        .some(group => /^0?5\d\d(?:\d{3})?$/.test(group.digits)) &&
       digits.startsWith('0')
     );
   }
@@ -67,6 +69,14 @@ function isNationalNumber({digits, groups}: PhoneCandidate): boolean {
     hasTrunkPrefix ||
     isNorthAmerican ||
     isValidPhoneNumber(digits, 'TR', turkishMetadata as MetadataJson)
+  );
+}
+
+/** A full number, or a local one that starts with its three-digit exchange. */
+function hasDialableLength({digits, groups}: PhoneCandidate): boolean {
+  return (
+    digits.length >= 9 ||
+    (digits.length === 7 && groups[0]?.digits.length === 3)
   );
 }
 
@@ -93,7 +103,8 @@ function isPhoneNumber(candidate: PhoneCandidate): boolean {
     return true;
   }
   return hasPhoneGrouping(candidate)
-    ? isNationalNumber(candidate) || hasPhoneCue(candidate)
+    ? isNationalNumber(candidate) ||
+        (hasDialableLength(candidate) && hasPhoneCue(candidate))
     : /^[05]\d{9,}$/.test(digits) && hasPhoneCue(candidate);
 }
 

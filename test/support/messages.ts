@@ -1,4 +1,14 @@
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+} from 'firebase/firestore';
 import {generateId} from '../../dev/server/localServer';
+import {updateAccount} from '../../functions/src/accounts/store';
+
+const clientDbByUser = new WeakMap();
 
 export function createMutualFollow(server, first, second) {
   return Promise.all([
@@ -28,4 +38,27 @@ export function sendText(
   messageId = generateId(),
 ) {
   return sender.call('sendMessage', {conversationId, messageId, text});
+}
+
+/** Reads the last 50 texts under the rules, oldest first. Each user keeps the token of their first read. */
+export async function readTextsAs(server, user, conversationId) {
+  if (!clientDbByUser.has(user)) {
+    clientDbByUser.set(user, server.createClientDb(user.id));
+  }
+  const messages = collection(
+    clientDbByUser.get(user),
+    `conversations/${conversationId}/messages`,
+  );
+  const {docs} = await getDocsFromServer(
+    query(messages, orderBy('createdAt', 'desc'), limit(50)),
+  );
+  return docs.map(message => message.get('text')).reverse();
+}
+
+export async function suspendAccount(server, user) {
+  const account = await server.readData(`users/${user.id}`);
+  const suspension = {reason: 'Hakaret', suspendedAt: server.getTime()};
+  await server.db.runTransaction(async transaction =>
+    updateAccount(server.db, transaction, account, {suspension}),
+  );
 }

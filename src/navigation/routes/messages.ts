@@ -1,1 +1,27 @@
-export const messagesRoutes = {tabs: {}, active: {}};
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useMessagesBadge} from '../../hooks/messages/useInbox';
+import ConversationScreen from '../../screens/tabs/messages/ConversationScreen';
+import MessagesScreen from '../../screens/tabs/messages/MessagesScreen';
+import {identifyByParam} from '../screenId';
+import {createTabOptions} from '../tabOptions';
+
+export const messagesRoutes = {
+  tabs: {
+    Messages: {
+      screen: MessagesScreen,
+      linking: 'messages',
+      options: createTabOptions({
+        labelKey: 'messages',
+        icon: MessageCircle,
+        useBadgeCount: useMessagesBadge,
+      }),
+    },
+  },
+  active: {
+    Conversation: {
+      screen: ConversationScreen,
+      linking: 'chat/:conversationId',
+      getId: identifyByParam('conversationId'),
+    },
+  },
+};
