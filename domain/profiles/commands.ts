@@ -1,6 +1,8 @@
 import {z} from 'zod/v3';
+import {PLAYER_ROLES} from '../accounts/types';
 import {declareResult, type CommandContracts, type Page} from '../command';
 import {MAX_NAME_LENGTH} from '../limits';
+import {mediaUrlSchema} from '../media/urls';
 import {
   createTextSchema,
   cursorSchema,
@@ -13,6 +15,13 @@ import {FOLLOW_DIRECTIONS, type ProfileSummary} from './types';
 const userSchema = z.object({userId: idSchema}).strict();
 
 export const profilesCommands = {
+  /** Null removes the photo. */
+  setProfilePhoto: {
+    access: 'active',
+    roles: PLAYER_ROLES,
+    input: z.object({photoUrl: mediaUrlSchema.nullable()}).strict(),
+    result: declareResult(),
+  },
   getCareer: {
     access: 'public',
     input: userSchema,

@@ -22,6 +22,10 @@ export const scoutingFilterSchema = z
 export type ScoutingFilter = z.output<typeof scoutingFilterSchema>;
 export type AgeRange = Pick<ScoutingFilter, 'minAge' | 'maxAge'>;
 
+export const FULL_AGE_RANGE: AgeRange = {
+  minAge: MINIMUM_AGE,
+  maxAge: TOP_SCOUTING_AGE,
+};
 export const EMPTY_SCOUTING_FILTER = scoutingFilterSchema.parse({});
 
 export function hasAgeLimit({minAge, maxAge}: AgeRange): boolean {
@@ -33,4 +37,10 @@ export function listAges({minAge, maxAge}: AgeRange): number[] {
     {length: maxAge - minAge + 1},
     (_item, index) => minAge + index,
   );
+}
+
+/** A first selection starts a range at `age`, and a second one extends it to `age`. */
+export function selectAge({minAge, maxAge}: AgeRange, age: number): AgeRange {
+  const anchorAge = minAge === maxAge ? minAge : age;
+  return {minAge: Math.min(anchorAge, age), maxAge: Math.max(anchorAge, age)};
 }

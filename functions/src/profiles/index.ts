@@ -4,6 +4,7 @@ import type {ServerArea} from '../core/area';
 import {createAssociationRouter} from './associationRouter';
 import {getCareer} from './career';
 import {handleFollowWrite, listFollows} from './follows';
+import {setProfilePhoto} from './photo';
 import {renderPlayerSections} from './playerPage';
 import {createPreviewImageRouter} from './previewImage';
 import {handleProfileWrite} from './profileTrigger';
@@ -12,7 +13,13 @@ import {searchProfiles} from './search';
 import {listSuggestedPlayers} from './suggestions';
 
 export const profilesArea: ServerArea<typeof profilesCommands> = {
-  handlers: {getCareer, listFollows, searchProfiles, listSuggestedPlayers},
+  handlers: {
+    setProfilePhoto,
+    getCareer,
+    listFollows,
+    searchProfiles,
+    listSuggestedPlayers,
+  },
   triggers: {profiles: handleProfileWrite, follows: handleFollowWrite},
   createRouter: dependencies =>
     Router().use(

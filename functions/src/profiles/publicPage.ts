@@ -12,10 +12,12 @@ import {
   type Context,
   type ServerDependencies,
 } from '../core/context';
+import {toPublicMediaUrl} from '../media/attachments';
 import {html, type Html} from '../web/html';
 import {getRequestLanguage, sendMessagePage, sendPage} from '../web/page';
 import {PREVIEW_IMAGE_PATH} from './previewImage';
 import {PUBLIC_PAGE_STYLE} from './publicPageStyle';
+import {renderPublicShares} from './publicShareList';
 import {readVisibleProfiles} from './visibility';
 
 const TEXT = {
@@ -78,7 +80,9 @@ function renderPreviewTags(
   ]
     .filter(Boolean)
     .join(' · ');
-  const imageUrl = config.publicUrl + PREVIEW_IMAGE_PATH;
+  const imageUrl = profile.photoUrl
+    ? toPublicMediaUrl(config, profile.photoUrl)
+    : config.publicUrl + PREVIEW_IMAGE_PATH;
   return html`<link rel="canonical" href="${url}" />
     <meta name="description" content="${description}" />
     <meta property="og:site_name" content="Verkaç" />
@@ -90,11 +94,20 @@ function renderPreviewTags(
     <meta name="twitter:card" content="summary" />`;
 }
 
-function renderIdentity(profile: Profile, language: Language): Html {
+function renderIdentity(
+  {config}: Context,
+  profile: Profile,
+  language: Language,
+): Html {
   const {openInApp, verifiedClub} = TEXT[language];
-  const avatar = html`<div class="avatar" aria-hidden="true">
-    ${getInitials(profile.displayName)}
-  </div>`;
+  const avatar = profile.photoUrl
+    ? html`<img
+        class="avatar"
+        alt=""
+        src="${toPublicMediaUrl(config, profile.photoUrl)}" />`
+    : html`<div class="avatar" aria-hidden="true">
+        ${getInitials(profile.displayName)}
+      </div>`;
   return html`<div class="identity">
       ${avatar}
       <div>
@@ -134,13 +147,16 @@ export function createPublicPageRouter(
           `${context.config.publicUrl}/${getProfilePath(profile)}`,
         );
       }
-      const sections = await renderSections(context, profile, language);
+      const [sections, shares] = await Promise.all([
+        renderSections(context, profile, language),
+        renderPublicShares(context, profile.userId, language),
+      ]);
       sendPage(response, {
         language,
         title: profile.displayName,
         isIndexable: true,
         head: html`${renderPreviewTags(context, profile, language)}${PUBLIC_PAGE_STYLE}`,
-        body: html`${renderIdentity(profile, language)}${sections}`,
+        body: html`${renderIdentity(context, profile, language)}${sections}${shares}`,
       });
     },
   );

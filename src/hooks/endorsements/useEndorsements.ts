@@ -17,6 +17,7 @@ import {
   type PagedResourceState,
   type ResourceState,
 } from '../core/useResource';
+import {useUnreadNotices} from '../notices/useUnreadNotices';
 
 /** Null disables the query. */
 export function useGivenEndorsement(
@@ -42,4 +43,9 @@ export function useReviewEndorsement(): CommandAction<'reviewEndorsement'> {
       showToast(t(`endorsements.queue.results.${decision}`)),
     onRefusal: showRefusal,
   });
+}
+
+export function useEndorsementsBadge(): number {
+  return useUnreadNotices().filter(({kind}) => kind === 'endorsementReceived')
+    .length;
 }

@@ -11,7 +11,7 @@ export default {
     empty: 'Henüz puan almamış.',
     ownEmpty:
       'Birlikte oynadıklarından puan iste. Bir özellikte {{bronze}} puan bronz, {{silver}} gümüş, {{gold}} altın rozet getirir.',
-    nextBadge: '{{badge}} için {{points}} daha',
+    nextBadge: '{{badge}} için +{{points}}',
     topBadge: 'En yüksek rozet',
   },
   sheet: {

@@ -1,1 +1,3 @@
-export const endorsementsRoutes = {active: {}};
+import EndorsersScreen from '../../screens/tabs/endorsements/EndorsersScreen';
+
+export const endorsementsRoutes = {active: {Endorsers: EndorsersScreen}};
