@@ -11,6 +11,7 @@ import {
   type CaseView,
   type DecisionView,
   type OwnActionView,
+  type QueueCounts,
   type QueueItem,
 } from './views';
 
@@ -42,10 +43,10 @@ export const moderationCommands = {
     input: z.object({cursor: cursorSchema}).strict(),
     result: declareResult<Page<QueueItem>>(),
   },
-  countReportCases: {
+  countModerationQueues: {
     ...MODERATOR_ACCESS,
     input: emptySchema,
-    result: declareResult<{openCount: number; overdueCount: number}>(),
+    result: declareResult<QueueCounts>(),
   },
   getReportCase: {
     ...MODERATOR_ACCESS,

@@ -23,6 +23,13 @@ export interface QueueItem {
   author: ProfileSummary | null;
 }
 
+export interface QueueCounts {
+  openCaseCount: number;
+  overdueCaseCount: number;
+  verificationCount: number;
+  endorsementCount: number;
+}
+
 export interface DecisionView {
   entry: AuditEntry;
   subject: ProfileSummary | null;

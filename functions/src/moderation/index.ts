@@ -4,7 +4,7 @@ import {getHiddenReason, getOwnModerationAction} from './authorView';
 import {decideReportCase} from './decideCase';
 import {getReportCase} from './getReportCase';
 import {listModerationDecisions} from './listDecisions';
-import {countReportCases, listReportCases} from './queue';
+import {countModerationQueues, listReportCases} from './queue';
 import {sendDeadlineReminders} from './reminders';
 import {redactExpiredCopies, settleReportsJob} from './settlement';
 import {submitReport} from './submitReport';
@@ -15,7 +15,7 @@ export const moderationArea: ServerArea<typeof moderationCommands> = {
     getHiddenReason,
     getOwnModerationAction,
     listReportCases,
-    countReportCases,
+    countModerationQueues,
     getReportCase,
     decideReportCase,
     listModerationDecisions,

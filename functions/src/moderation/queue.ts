@@ -1,9 +1,12 @@
 import type {Firestore, Query} from 'firebase-admin/firestore';
 import type {CommandResult, ParsedInput} from '../../../domain/commands';
 import type {ReportCase} from '../../../domain/moderation/types';
+import type {QueueCounts} from '../../../domain/moderation/views';
+import {getVerificationRequests} from '../clubs/store';
 import type {CallerContext} from '../core/context';
 import {readDocuments} from '../core/firestore';
 import {readPage} from '../core/pagination';
+import {getQueuedEndorsements} from '../endorsements/store';
 import {getReportCases, getReports} from './store';
 import {readConsoleProfiles, toReportView} from './views';
 
@@ -39,25 +42,35 @@ export async function listReportCases(
   return {items, nextCursor: page.nextCursor};
 }
 
+async function countDocuments<Data>(query: Query<Data>): Promise<number> {
+  const snapshot = await query.count().get();
+  return snapshot.data().count;
+}
+
 async function countCasesOfOthers(
   query: Query<ReportCase>,
   callerId: string,
 ): Promise<number> {
-  const [all, own] = await Promise.all([
-    query.count().get(),
-    query.where('authorId', '==', callerId).count().get(),
+  const [totalCount, ownCount] = await Promise.all([
+    countDocuments(query),
+    countDocuments(query.where('authorId', '==', callerId)),
   ]);
-  return all.data().count - own.data().count;
+  return totalCount - ownCount;
 }
 
-export async function countReportCases({
+export async function countModerationQueues({
   db,
   callerId,
   now,
-}: CallerContext): Promise<CommandResult<'countReportCases'>> {
-  const [openCount, overdueCount] = await Promise.all([
-    countCasesOfOthers(queryOpenCases(db), callerId),
-    countCasesOfOthers(queryOpenCases(db).where('dueAt', '<', now), callerId),
-  ]);
-  return {openCount, overdueCount};
+}: CallerContext): Promise<QueueCounts> {
+  const [openCaseCount, overdueCaseCount, verificationCount, endorsementCount] =
+    await Promise.all([
+      countCasesOfOthers(queryOpenCases(db), callerId),
+      countCasesOfOthers(queryOpenCases(db).where('dueAt', '<', now), callerId),
+      countDocuments(
+        getVerificationRequests(db).where('state', '==', 'pending'),
+      ),
+      countDocuments(getQueuedEndorsements(db)),
+    ]);
+  return {openCaseCount, overdueCaseCount, verificationCount, endorsementCount};
 }

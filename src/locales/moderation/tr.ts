@@ -74,6 +74,153 @@ export default {
     title: 'Bir moderatör gizledi. Yalnızca sen görüyorsun.',
     reason: 'Gerekçe: {{reason}}',
   },
+  title: 'Moderasyon',
+  reason: 'Gerekçe',
+  deletedAccount: 'Silinmiş hesap',
+  tabs: {
+    reports: 'Şikâyetler',
+    verifications: 'Doğrulama',
+    endorsements: 'Onaylar',
+  },
+  sources: {
+    player: 'Bir oyuncu bildirdi',
+    club: 'Bir kulüp bildirdi',
+    automatic: 'Otomatik bildirim',
+  },
+  masks: {
+    phone: 'telefon gizlendi',
+    email: 'e-posta gizlendi',
+    handle: 'kullanıcı adı gizlendi',
+  },
+  deadline: {
+    minutes: '{{count}} dk',
+    hours: '{{count}} sa',
+    left: '{{duration}} kaldı',
+    overdue: '{{duration}} gecikti',
+  },
+  queue: {
+    overdue: '24 saati aşanlar',
+    upcoming: 'Sıradakiler',
+    order: 'En eski üstte',
+    reportCount: '{{count}} şikâyet',
+    mixedAge: 'Yetişkin ile 18 yaş altı arasında',
+    emptyTitle: 'Bekleyen şikâyet yok',
+    emptyMessage:
+      'Bir şikâyetin 24 saati dolmak üzereyse sana e-posta göndeririz.',
+  },
+  case: {
+    title: 'Şikâyet',
+    states: {actioned: 'İşlem yapıldı', dismissed: 'İhlal yok'},
+    reportedContent: 'Şikâyet edilen',
+    adult: 'Yetişkin',
+    minor: '18 yaş altı',
+    suspended: 'Askıda',
+    otherViolations: 'Başka ihlal: {{count}}',
+    noText: 'Gizlenmiş veya boş içerik',
+    copyErased: 'Hesap silindiği için bu içeriğin kopyası da silindi.',
+    targetHidden: 'Şu an gizli. Yalnızca sahibi görüyor.',
+    targetDeleted: 'İçerik şikâyetten sonra silindi.',
+    targetEdited: 'İçerik şikâyetten sonra değişti. Güncel hâli:',
+    reportLimit: 'İlk {{count}} şikâyet gösteriliyor.',
+    decisions: 'Kararlar',
+  },
+  actions: {
+    dismiss: 'İhlal yok',
+    restore: 'Yeniden göster',
+    suspend: 'Hesabı askıya al',
+    reinstate: 'Hesabı yeniden aç',
+  },
+  outcomes: {
+    dismiss: 'Şikâyet kapatıldı',
+    hide: 'İçerik gizlendi',
+    restore: 'İçerik yeniden gösterildi',
+    suspend: 'Hesap askıya alındı',
+    reinstate: 'Hesap yeniden açıldı',
+    approveVerification: 'Kulüp doğrulandı',
+    rejectVerification: 'Doğrulama reddedildi',
+    releaseEndorsement: 'Onay geçerli sayıldı',
+    discardEndorsement: 'Onay geçersiz sayıldı',
+    grantModerator: 'Moderatör yetkisi verildi',
+    revokeModerator: 'Moderatör yetkisi kaldırıldı',
+  },
+  decision: {
+    effects: {
+      dismiss:
+        'Bu içerikle ilgili bütün şikâyetler kapanır. Sahibine haber verilmez.',
+      hide: 'Sahibi dışında kimse göremez. Bu içerikle ilgili bütün şikâyetler kapanır.',
+      restore: 'İçerik yeniden görünür olur ve sahibine haber verilir.',
+      suspend:
+        'Bir moderatör yeniden açana kadar bu kişi uygulamayı kullanamaz, profili de görünmez.',
+      reinstate:
+        'Bu kişi uygulamayı yeniden kullanabilir. Gizlenen içerikleri gizli kalır.',
+    },
+    presets: 'Hazır gerekçeler',
+    authorHint:
+      'İçeriğin sahibi bunu okuyacak. Şikâyet edeni belli edecek bir şey yazma.',
+    logHint: 'Bunu yalnızca moderatörler görür.',
+    noViolation: 'Kurallara aykırı bir durum yok.',
+    reversal: 'Kararı yeniden inceledik ve geri aldık.',
+  },
+  rules: {
+    childSafety: {
+      name: 'Çocuk güvenliği',
+      text: '18 yaş altı oyuncuları tehlikeye atan davranışlara izin vermiyoruz.',
+    },
+    contactDetails: {
+      name: 'İletişim bilgisi',
+      text: 'Güvenlik nedeniyle burada iletişim bilgisi paylaşılamaz.',
+    },
+    harassment: {
+      name: 'Hakaret',
+      text: 'Hakaret, tehdit ve tacize izin vermiyoruz.',
+    },
+    inappropriate: {
+      name: 'Uygunsuz',
+      text: 'Cinsellik, şiddet veya nefret içeren içeriklere izin vermiyoruz.',
+    },
+    fakeAccount: {
+      name: 'Sahte hesap',
+      text: 'Başka bir kişi veya kulüp adına hesap açılamaz.',
+    },
+    misleading: {
+      name: 'Yanıltıcı',
+      text: 'Yanıltıcı bilgiye ve dolandırıcılığa izin vermiyoruz.',
+    },
+    spam: {name: 'Spam', text: 'Reklam ve spam içeriklere izin vermiyoruz.'},
+  },
+  history: {
+    title: 'Geçmiş kararlar',
+    search: 'Oyuncu veya kulüp adı',
+    filters: {all: 'Tümü', hide: 'Hâlâ gizli', suspend: 'Hâlâ askıda'},
+    operator: 'İşletmeci',
+    emptyTitle: 'Karar bulunamadı',
+    emptyMessage:
+      'Her moderatör kararı burada listelenir. Başka bir ad veya filtre dene.',
+  },
+  action: {
+    title: 'Moderatör kararı',
+    content: 'İçeriğin',
+    reinstatedTitle: 'Hesabın yeniden açıldı',
+    messages: {
+      hide: 'Bir moderatör bunu kurallara aykırı buldu ve başkalarından gizledi.',
+      restore: 'Bir moderatör gizleme kararını geri aldı.',
+      reinstate:
+        'Bir moderatör askıya alma kararını kaldırdı. Tekrar hoş geldin.',
+    },
+  },
+  suspended: {
+    title: 'Hesabın askıya alındı',
+    message:
+      'Bir moderatör yeniden açana kadar uygulamayı kullanamazsın, profilini de kimse göremez.',
+  },
+  appeal: {
+    title: 'Bir yanlışlık mı var?',
+    message: 'İtiraz etmek için giriş yaptığın e-posta adresinden bize yaz.',
+    action: 'E-posta yaz',
+    subject: 'Verkaç: moderatör kararına itiraz',
+    noMailApp:
+      'E-posta uygulaması açılamadı. Adresi kopyalayıp kullanabilirsin.',
+  },
 };
 
 export const refusals: Record<ModerationRefusalCode, string> = {

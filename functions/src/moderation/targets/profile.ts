@@ -1,7 +1,7 @@
 import {toUnorderedPairId} from '../../../../domain/schemas';
 import {readDocument} from '../../core/firestore';
 import {getConversationRef} from '../../messages/store';
-import {getProfileRef} from '../../profiles/store';
+import {getProfileRef, readCareerEntries} from '../../profiles/store';
 import {canViewAuthors} from './authorAccess';
 import type {TargetLoader} from './types';
 
@@ -16,10 +16,14 @@ export const loadProfile: TargetLoader = async (
   if (!profile || profile.accountState === 'deleted') {
     return null;
   }
+  const careerEntries = await readCareerEntries(context.db, userId);
+  const clubNames = new Set(careerEntries.map(({clubName}) => clubName));
   return {
     content: {
       authorId: userId,
-      text: [profile.displayName, profile.bio].filter(Boolean).join('\n'),
+      text: [profile.displayName, profile.bio, ...clubNames]
+        .filter(Boolean)
+        .join('\n'),
       media: profile.photoUrl ? {kind: 'photo', url: profile.photoUrl} : null,
       createdAt: null,
     },
