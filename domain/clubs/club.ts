@@ -1,17 +1,16 @@
 import {z} from 'zod/v3';
 import {citySchema} from '../locations';
+import {MAX_BIO_LENGTH} from '../profiles/details';
 import type {Profile} from '../profiles/types';
 import {createPublicTextSchema, nameSchema} from '../publicText';
 import type {Club} from './types';
-
-export const MAX_CLUB_BIO_LENGTH = 500;
 
 export const clubDetailsSchema = z
   .object({
     name: nameSchema,
     city: citySchema,
     bio: createPublicTextSchema({
-      maxLength: MAX_CLUB_BIO_LENGTH,
+      maxLength: MAX_BIO_LENGTH,
       isOptional: true,
       isMultiline: true,
     }),

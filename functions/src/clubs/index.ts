@@ -16,6 +16,7 @@ import {
   listVerificationQueue,
   rejectVerification,
 } from './reviewVerification';
+import {createClubPageRouter} from './publicClubPage';
 import {submitVerification} from './submitVerification';
 
 export const clubsArea: ServerArea<typeof clubsCommands> = {
@@ -36,4 +37,5 @@ export const clubsArea: ServerArea<typeof clubsCommands> = {
     approveVerification,
     rejectVerification,
   },
+  createRouter: createClubPageRouter,
 };

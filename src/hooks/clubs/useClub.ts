@@ -5,9 +5,10 @@ import {
   getClubResource,
   getRosterInvitationsResource,
 } from '../../services/clubs/resources';
-import {useAccount} from '../accounts/useAccount';
+import {useAccount, useOptionalAccount} from '../accounts/useAccount';
 import {useLiveResource} from '../core/useLiveResource';
 import {useResource, type ResourceState} from '../core/useResource';
+import {useTargetNotices} from '../notices/useUnreadNotices';
 
 export function useClubPage(clubId: string): ResourceState<ClubPage> {
   return useResource(getClubPageResource(clubId));
@@ -22,4 +23,13 @@ export function useOwnClub(): ResourceState<Club> {
 /** The clubs that invite a player, or the players whom a manager has invited. */
 export function useRosterInvitations(): ResourceState<ProfileSummary[]> {
   return useResource(getRosterInvitationsResource());
+}
+
+export function useManagesClub(clubId: string): boolean {
+  const account = useOptionalAccount();
+  return account?.id === clubId && account.accountState === 'active';
+}
+
+export function useClubBadge(): number {
+  return useTargetNotices('club').length;
 }

@@ -18,7 +18,6 @@ export default {
   applyHint:
     'The club sees your profile and age. Your contact details stay private.',
   unverifiedHint: "This club hasn't been verified with documents yet.",
-  signInToApply: 'Sign in to apply',
   fields: {
     position: 'Position',
     description: 'Description',

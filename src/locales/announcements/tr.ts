@@ -17,7 +17,6 @@ export default {
   applyHint:
     'Kulüp profilini ve yaşını görür. İletişim bilgilerin gizli kalır.',
   unverifiedHint: 'Bu kulüp henüz belgeleriyle doğrulanmadı.',
-  signInToApply: 'Başvurmak için giriş yap',
   fields: {
     position: 'Mevki',
     description: 'Açıklama',

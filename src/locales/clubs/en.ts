@@ -8,7 +8,6 @@ export default {
   playerCount_other: '{{count}} players',
   fields: {logo: 'Logo', name: 'Club name', bio: 'About the club'},
   rename: {
-    hint: 'If you change the name, you must send the documents again.',
     title: 'Rename the club?',
     verified:
       "The verified mark is removed. You can't endorse players until the club is verified again.",
@@ -49,6 +48,9 @@ export default {
     message: 'This club invites you to join its roster.',
     accept: 'Join roster',
     decline: 'Decline',
+    declineTitle: 'Decline the invitation?',
+    declineMessage: "This club can't invite you again for 30 days.",
+    findPlayer: 'Find a player to invite',
     joined: 'You joined the roster.',
   },
   verification: {
@@ -84,14 +86,13 @@ export default {
     delayed:
       'This is taking longer than planned. Your request is in the queue.',
     reason: 'Reason',
-    documents: 'Documents',
     newDocuments: 'Documents to send',
     document: 'Document {{number}}',
     instructions:
       "Add documents that show the club's name and your authority: its registration, a certificate of activity or a letter of authorisation.",
     limits: 'PDF or image. At most {{maxCount}} documents of 10 MB each.',
     privacy: 'Only you and moderators can open the documents.',
-    add: 'Add document',
+    addFile: 'Add file',
     remove: 'Remove',
     submit: 'Send for review',
   },

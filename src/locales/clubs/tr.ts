@@ -7,7 +7,6 @@ export default {
   playerCount_other: '{{count}} oyuncu',
   fields: {logo: 'Logo', name: 'Kulüp adı', bio: 'Kulüp hakkında'},
   rename: {
-    hint: 'Adı değiştirirsen belgeleri yeniden göndermen gerekir.',
     title: 'Kulübün adı değişsin mi?',
     verified:
       'Doğrulama işareti kalkar. Yeniden doğrulanana kadar oyunculara PlayStyle desteği veremezsin.',
@@ -47,6 +46,9 @@ export default {
     message: 'Bu kulüp seni kadrosuna davet ediyor.',
     accept: 'Kadroya katıl',
     decline: 'Reddet',
+    declineTitle: 'Davet reddedilsin mi?',
+    declineMessage: 'Bu kulüp seni 30 gün boyunca yeniden davet edemez.',
+    findPlayer: 'Davet edilecek oyuncuyu ara',
     joined: 'Kadroya katıldın.',
   },
   verification: {
@@ -82,7 +84,6 @@ export default {
     dueAt: 'Hedef: {{time}}',
     delayed: 'İnceleme beklenenden uzun sürüyor. Başvurun sırada.',
     reason: 'Gerekçe',
-    documents: 'Belgeler',
     newDocuments: 'Gönderilecek belgeler',
     document: 'Belge {{number}}',
     instructions:
@@ -90,7 +91,7 @@ export default {
     limits:
       'PDF ya da görsel. En fazla {{maxCount}} belge, her biri en çok 10 MB.',
     privacy: 'Belgeleri yalnızca sen ve moderatörler açabilir.',
-    add: 'Belge ekle',
+    addFile: 'Dosya ekle',
     remove: 'Kaldır',
     submit: 'İncelemeye gönder',
   },

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Announcement} from '../../../../domain/announcements/types';
+import {useAccount} from '../../../hooks/accounts/useAccount';
+import {useCloseAnnouncement} from '../../../hooks/announcements/useCloseAnnouncement';
+import {useDisclosure} from '../../../hooks/core/useDisclosure';
+import IconButton from '../../ui/IconButton';
+import MenuSheet from '../../ui/MenuSheet';
+import ReportSheet from '../moderation/ReportSheet';
+
+export default function AnnouncementMenu({
+  announcement,
+}: {
+  announcement: Announcement;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const menu = useDisclosure();
+  const reportSheet = useDisclosure();
+  const announcementId = announcement.id;
+  const close = useCloseAnnouncement(announcementId);
+  const isOwn = useAccount().id === announcement.clubId;
+  const canChange = isOwn && announcement.state === 'open';
+  const items = [
+    canChange && {
+      icon: Pencil,
+      label: t('announcements.edit'),
+      onPress: () => navigation.navigate('EditAnnouncement', {announcementId}),
+    },
+    canChange && {
+      icon: MegaphoneOff,
+      label: t('announcements.close.action'),
+      isDestructive: true,
+      onPress: () => close.run(),
+    },
+    !isOwn && {
+      icon: Flag,
+      label: t('common.report'),
+      onPress: reportSheet.open,
+    },
+  ];
+  return (
+    <>
+      {items.some(Boolean) && (
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.more')}
+          onPress={menu.open}
+        />
+      )}
+      <MenuSheet
+        title={t('announcements.title')}
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        items={items}
+      />
+      <ReportSheet
+        target={{targetType: 'announcement', targetId: announcementId}}
+        isOpen={reportSheet.isOpen}
+        onClose={reportSheet.close}
+      />
+    </>
+  );
+}

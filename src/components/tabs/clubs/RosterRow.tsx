@@ -1,0 +1,47 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {ProfileSummary} from '../../../../domain/profiles/types';
+import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
+import {commonStyles} from '../../../styles/commonStyles';
+import {spacing} from '../../../styles/tokens';
+import {formatRole} from '../../../utils/formatProfile';
+import ProfileRow from '../../ui/ProfileRow';
+import Typography from '../../ui/Typography';
+
+interface Props {
+  profile: ProfileSummary;
+  /** Undefined for an invited player. */
+  since?: string;
+  action?: ReactNode;
+}
+
+export default function RosterRow({
+  profile,
+  since,
+  action,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const openProfile = useOpenProfile();
+  return (
+    <View style={[commonStyles.borderBottom, styles.row]}>
+      <ProfileRow
+        profile={profile}
+        subtitle={formatRole(profile)}
+        onPress={() => openProfile(profile)}
+        trailing={
+          <>
+            {since !== undefined && (
+              <Typography variant="meta" color="muted">
+                {t('clubs.roster.since', {year: since.slice(0, 4)})}
+              </Typography>
+            )}
+            {action}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: spacing.sm}});
