@@ -15,7 +15,6 @@ export interface NormalizedText {
 const SYMBOL = '*';
 
 /** Combining marks, zero-width and bidirectional characters, the keycap and variation selectors. */
-// eslint-disable-next-line no-misleading-character-class
 const IGNORED_CHARACTERS =
   /[\u0300-\u036f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u20e3\ufe00-\ufe0f\ufeff]/g;
 
