@@ -33,3 +33,10 @@ export async function postComment(user, shareId, text = 'Well played.') {
   await user.call('addComment', {commentId, shareId, text});
   return commentId;
 }
+
+/** Writes the like document as the user's app would. */
+export function likeShare(server, user, shareId) {
+  return server.db
+    .doc(`likes/${shareId}_${user.id}`)
+    .set({shareId, userId: user.id});
+}

@@ -25,3 +25,29 @@ export function createPhoto() {
 export function readClip(name) {
   return readFileSync(`test/fixtures/clips/${name}`);
 }
+
+/** Returns a sharp pipeline of noise, which compresses poorly. */
+export function createNoisyImage(width, height) {
+  return sharp({
+    create: {
+      width,
+      height,
+      channels: 3,
+      noise: {type: 'gaussian', mean: 128, sigma: 30},
+    },
+  });
+}
+
+export function truncateBytes(bytes) {
+  return bytes.subarray(0, Math.floor(bytes.length * 0.7));
+}
+
+/** Overwrites the duration in a clip's `mvhd` box, and leaves its packets as they are. */
+export function setHeaderDuration(clip, seconds) {
+  const timescalePosition = clip.indexOf('mvhd') + 16;
+  clip.writeUInt32BE(
+    seconds * clip.readUInt32BE(timescalePosition),
+    timescalePosition + 4,
+  );
+  return clip;
+}
