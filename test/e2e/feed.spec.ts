@@ -197,7 +197,7 @@ test('offline writes survive a restart and are sent once, past a refused draft',
   await phone.pressButton('Share');
   await expect(phone.getText('Waiting to send')).toHaveCount(2);
 
-  await phone.page.reload();
+  await phone.page.goto('/');
   await expect(phone.getText('Waiting to send')).toHaveCount(2);
   await phone.auditScreen('feed-drafts');
   await phone.goOnline();

@@ -5,6 +5,8 @@ import {callCommand} from '../../services/core/commands';
 import {useOptionalAccount} from '../accounts/useAccount';
 import {usePlatform} from '../core/usePlatform';
 
+export const MEDIA_TICKET_KEY = ['getMediaTicket'];
+
 /** A ticket is in use for at most twice this long: fresh at mount, then one interval. */
 const TICKET_REFRESH_MS = TICKET_LIFETIME_MS / 3;
 
@@ -14,7 +16,7 @@ export function useMediaUri(url: string): string | null {
   const hasAccount = useOptionalAccount() !== null;
   const isRemote = parseMediaId(url) !== null;
   const {data, failureCount} = useQuery({
-    queryKey: ['getMediaTicket'],
+    queryKey: MEDIA_TICKET_KEY,
     queryFn: () => callCommand(platform, 'getMediaTicket', {}),
     enabled: hasAccount && isRemote,
     staleTime: TICKET_REFRESH_MS,

@@ -18,7 +18,8 @@ export default {
   compose: {
     title: 'New share',
     kinds: {photo: 'Photo', video: 'Video', text: 'Text'},
-    audience: 'Appears in the feed and on your profile',
+    playerAudience: 'Appears in the feed and on your profile',
+    clubAudience: "Appears in your followers' feeds",
     minorAudience: 'Only signed-in members can see it',
     text: 'Share text',
     captionPlaceholder: 'Add a caption',

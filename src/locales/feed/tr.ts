@@ -17,7 +17,8 @@ export default {
   compose: {
     title: 'Yeni paylaşım',
     kinds: {photo: 'Fotoğraf', video: 'Video', text: 'Yazı'},
-    audience: 'Akışta ve profilinde görünür',
+    playerAudience: 'Akışta ve profilinde görünür',
+    clubAudience: 'Takipçilerinin akışında görünür',
     minorAudience: 'Yalnızca giriş yapmış üyeler görür',
     text: 'Paylaşım metni',
     captionPlaceholder: 'Bir açıklama ekle',

@@ -9,6 +9,7 @@ import {colors, sizes, spacing} from '../../../styles/tokens';
 import IconButton from '../../ui/IconButton';
 import Logo from '../../ui/Logo';
 import Row from '../../ui/Row';
+import NoticesButton from '../notices/NoticesButton';
 
 export default function FeedHeader(): ReactElement {
   const {t} = useTranslation();
@@ -24,6 +25,7 @@ export default function FeedHeader(): ReactElement {
       </Row>
       <Logo />
       <Row gap="none" justify="flex-end" style={commonStyles.fill}>
+        <NoticesButton />
         <IconButton
           icon={SquarePlus}
           label={t('feed.compose.title')}

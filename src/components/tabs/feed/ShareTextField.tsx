@@ -8,10 +8,10 @@ import {
 } from '../../../../domain/feed/share';
 import {sizes, textStyles} from '../../../styles/tokens';
 import {formatFieldError} from '../../../utils/formatRefusal';
+import CharacterCounter from '../../ui/CharacterCounter';
 import Column from '../../ui/Column';
 import ErrorText from '../../ui/ErrorText';
-import CharacterCounter from './CharacterCounter';
-import PlainTextInput from './PlainTextInput';
+import PlainTextInput from '../../ui/PlainTextInput';
 
 interface Props {
   control: Control<ShareContent, unknown, ShareContent>;

@@ -17,9 +17,18 @@ export default function ClipSurface({
   isMuted,
   onError,
 }: Props): ReactElement {
-  // A renewed ticket changes `uri`. It is adopted only after an error, so that playback does not restart.
   const [source, setSource] = useState({uri});
   const [isLoaded, setIsLoaded] = useState(false);
+  // A renewed ticket changes `uri`. A loaded clip keeps its source, so that playback does not restart.
+  if (!isLoaded && source.uri !== uri) {
+    setSource({uri});
+  }
+  const handleError = (): void => {
+    setIsLoaded(false);
+    if (source.uri === uri) {
+      onError();
+    }
+  };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, commonStyles.center]}>
       <Video
@@ -35,7 +44,7 @@ export default function ClipSurface({
         // Android's default SurfaceView ignores the frame's rounded corners.
         viewType={ViewType.TEXTURE}
         onLoad={() => setIsLoaded(true)}
-        onError={() => (source.uri === uri ? onError() : setSource({uri}))}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
       {!isLoaded && <ActivityIndicator color={colors.muted} />}

@@ -71,9 +71,7 @@ export default function ComposeShareScreen({route}: Props): ReactElement {
           profile={profile}
           avatarSize="feed"
           subtitle={t(
-            profile.isMinor
-              ? 'feed.compose.minorAudience'
-              : 'feed.compose.audience',
+            `feed.compose.${profile.isMinor ? 'minor' : profile.kind}Audience`,
           )}
         />
         <ShareTextField

@@ -1,8 +1,8 @@
 import type {ReactElement, Ref} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {colors} from '../../../styles/tokens';
+import {colors} from '../../styles/tokens';
 
-/** A multi-line input without a frame, for shares and comments. */
+/** A multi-line input without a frame. */
 export default function PlainTextInput({
   style,
   ...inputProps
@@ -22,6 +22,8 @@ export default function PlainTextInput({
 const styles = StyleSheet.create({
   input: {
     padding: 0,
+    // iOS gives a multi-line input its own top padding.
+    paddingTop: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
     color: colors.ink,

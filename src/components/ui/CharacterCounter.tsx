@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import Typography from '../../ui/Typography';
+import Typography from './Typography';
 
 interface Props {
   text: string;
