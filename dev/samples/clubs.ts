@@ -14,7 +14,7 @@ const SAMPLE_CLUBS: SampleClub[] = [
   {
     name: 'martiburnu',
     bio: '1974’ten beri sahilin takımı. Amatör ligde, kendi yetiştirdiğimiz oyuncularla oynuyoruz.',
-    roster: ['burak', 'cagri', 'tolga', 'emre', 'ilker', 'arda'],
+    roster: ['burak', 'cagri', 'tolga', 'emre', 'ilker', 'arda', 'oguz'],
   },
   {
     name: 'camliyaka',
@@ -81,6 +81,7 @@ export async function seedClubs(world: SampleWorld): Promise<void> {
   for (const club of SAMPLE_CLUBS) {
     await seedClubPage(world, club);
   }
+  await users.oguz.call('leaveRoster', {clubId: users.martiburnu.id});
   await requestVerification(world, 'martiburnu');
   await requestVerification(world, 'camliyaka');
   await approvePendingRequests(world);

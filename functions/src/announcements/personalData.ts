@@ -1,12 +1,15 @@
 import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
+import {OPEN_STATES} from '../../../domain/announcements/stateMachine';
 import type {Application} from '../../../domain/announcements/types';
 import type {PersonalData} from '../core/area';
+import type {Context} from '../core/context';
 import {
-  deleteQuery,
+  forEachBatch,
   forEachDocument,
   readAllPages,
   readDocument,
 } from '../core/firestore';
+import {writeNotice} from '../notices/writeNotice';
 import {
   getAnnouncements,
   getApplicationCountsRef,
@@ -29,6 +32,30 @@ async function eraseApplication(
   });
 }
 
+/** Notifies each player whose application was still open, without naming the club. */
+function eraseReceivedApplications(
+  context: Context,
+  clubId: string,
+): Promise<void> {
+  const query = getApplications(context.db).where('clubId', '==', clubId);
+  return forEachBatch(query, documents => {
+    const batch = context.db.batch();
+    for (const document of documents) {
+      const {id, playerId, state} = document.data();
+      batch.delete(document.ref);
+      if (OPEN_STATES.includes(state)) {
+        writeNotice(context, batch, {
+          kind: 'applicationRejected',
+          recipientId: playerId,
+          actorId: null,
+          targetId: id,
+        });
+      }
+    }
+    return batch.commit();
+  });
+}
+
 export const announcementsPersonalData: PersonalData = {
   async exportData({db}, userId) {
     const [announcements, applications, receivedApplications] =
@@ -44,13 +71,14 @@ export const announcementsPersonalData: PersonalData = {
     return {announcements, applications, offersMade};
   },
 
-  async eraseData({db}, userId) {
+  async eraseData(context, userId) {
+    const {db} = context;
     await forEachDocument(
       getApplications(db).where('playerId', '==', userId),
       document => eraseApplication(document.ref),
     );
     // Applications go first, so that none exists without its counts.
-    await deleteQuery(getApplications(db).where('clubId', '==', userId));
+    await eraseReceivedApplications(context, userId);
     await forEachDocument(
       getAnnouncements(db).where('clubId', '==', userId),
       document =>

@@ -6,8 +6,6 @@ import type {
   ApplicationItem,
   ApplicationState,
 } from '../../../domain/announcements/types';
-import type {Profile} from '../../../domain/profiles/types';
-import {getProfileResource} from '../../services/accounts/resources';
 import {
   getAnnouncementListResource,
   getAnnouncementResource,
@@ -49,9 +47,4 @@ export function useApplicants(
   state: ApplicationState | null,
 ): PagedResourceState<Applicant> {
   return usePagedResource(getApplicantsResource(announcementId, state));
-}
-
-export function useApplicantProfile(playerId: string): ResourceState<Profile> {
-  const state = useResource(getProfileResource(playerId));
-  return {...state, data: state.data ?? undefined};
 }

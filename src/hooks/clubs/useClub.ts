@@ -1,5 +1,6 @@
 import type {Club, ClubPage} from '../../../domain/clubs/types';
 import type {ProfileSummary} from '../../../domain/profiles/types';
+import {Refusal} from '../../../domain/refusal';
 import {
   getClubPageResource,
   getClubResource,
@@ -9,9 +10,20 @@ import {useAccount, useOptionalAccount} from '../accounts/useAccount';
 import {useLiveResource} from '../core/useLiveResource';
 import {useResource, type ResourceState} from '../core/useResource';
 import {useTargetNotices} from '../notices/useUnreadNotices';
+import {useProfile} from '../profiles/useProfile';
 
+const NOT_AVAILABLE = new Refusal('profileNotAvailable');
+
+/** Fetches the page, and listens to the club's profile for its counts, mark and visibility. */
 export function useClubPage(clubId: string): ResourceState<ClubPage> {
-  return useResource(getClubPageResource(clubId));
+  const state = useResource(getClubPageResource(clubId));
+  const {data: profile, isUnavailable} = useProfile(clubId);
+  if (isUnavailable) {
+    return {...state, data: undefined, refusal: NOT_AVAILABLE};
+  }
+  return state.data && profile
+    ? {...state, data: {...state.data, profile}}
+    : state;
 }
 
 /** The signed-in manager's live club. */

@@ -24,6 +24,7 @@ export const CLUB_QUERY_KEYS: QueryKey[] = [
   ['getRosterStatus'],
   ['listRosterInvitations'],
   ['listVerificationQueue'],
+  ['countModerationQueues'],
   ['getAnnouncement'],
   ['listAnnouncements'],
   ['listOwnAnnouncements'],

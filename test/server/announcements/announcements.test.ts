@@ -339,6 +339,14 @@ describe('personal data', () => {
     });
   });
 
+  it('notifies open applicants when their club is erased', async () => {
+    const {club, player} = await createApplication(server);
+    await eraseData(server.createContext(), club.id);
+    assert.deepEqual(await server.readNoticeKinds(player), [
+      'applicationRejected',
+    ]);
+  });
+
   it("erases a club's announcements with their applications", async () => {
     const {club, announcementId, applicationId} = await createApplication(
       server,

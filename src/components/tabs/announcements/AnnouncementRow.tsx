@@ -6,10 +6,12 @@ import {StyleSheet, View} from 'react-native';
 import {sumCounts} from '../../../../domain/announcements/counts';
 import type {AnnouncementItem} from '../../../../domain/announcements/types';
 import {useAccountPhase} from '../../../hooks/accounts/useAccount';
+import {useTargetNotices} from '../../../hooks/notices/useUnreadNotices';
 import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
 import {joinDetails} from '../../../utils/formatProfile';
 import {formatElapsedTime} from '../../../utils/formatTime';
+import CountBadge from '../../ui/CountBadge';
 import Icon from '../../ui/Icon';
 import Tag from '../../ui/Tag';
 import Touchable from '../../ui/Touchable';
@@ -29,6 +31,7 @@ export default function AnnouncementRow({
   const navigation = useNavigation();
   const canOpen = useAccountPhase() === 'active';
   const {announcement, application, counts} = item;
+  const unreadNotices = useTargetNotices('announcement', announcement.id);
   const subtitle = counts
     ? joinDetails(
         t('announcements.counts.total', {count: sumCounts(counts)}),
@@ -55,7 +58,11 @@ export default function AnnouncementRow({
         />
       );
     }
-    return application && <ApplicationTag state={application.state} />;
+    return application ? (
+      <ApplicationTag state={application.state} />
+    ) : (
+      <CountBadge count={unreadNotices.length} />
+    );
   };
   const content = (
     <>

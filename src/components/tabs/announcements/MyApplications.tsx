@@ -20,19 +20,23 @@ export default function MyApplications({
 }): ReactElement {
   const {t} = useTranslation();
   const applications = useMyApplications();
-  const invitingClubs = useRosterInvitations().data ?? [];
+  const invitations = useRosterInvitations();
   useMarkNoticesRead('application');
   useMarkNoticesRead('club');
   return (
     <PagedList
-      state={applications}
+      state={{
+        ...applications,
+        refetch: () =>
+          Promise.all([applications.refetch(), invitations.refetch()]),
+      }}
       contentContainerStyle={listStyles.content}
       keyExtractor={({application}) => application.id}
       getItemType={({application}) => application.state}
       renderItem={({item}) => <ApplicationCard item={item} />}
       ListHeaderComponent={
         <View>
-          {invitingClubs.map(club => (
+          {invitations.data?.map(club => (
             <InvitationCard key={club.userId} club={club} />
           ))}
         </View>

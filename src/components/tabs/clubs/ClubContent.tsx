@@ -1,20 +1,21 @@
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {useTranslation} from 'react-i18next';
 import type {ClubPage} from '../../../../domain/clubs/types';
 import {useManagesClub} from '../../../hooks/clubs/useClub';
 import {commonStyles} from '../../../styles/commonStyles';
 import Column from '../../ui/Column';
-import Row from '../../ui/Row';
-import MessageRequestButton from '../messages/MessageRequestButton';
+import SectionHeading from '../../ui/SectionHeading';
+import ProfileShareList from '../feed/ProfileShareList';
 import HiddenNotice from '../moderation/HiddenNotice';
-import FollowButton from '../profiles/FollowButton';
 import ClubAnnouncements from './ClubAnnouncements';
 import ClubIdentity from './ClubIdentity';
 import ManagerActions from './ManagerActions';
 import MembershipCard from './MembershipCard';
 import RosterPreview from './RosterPreview';
+import ViewerActions from './ViewerActions';
 
 export default function ClubContent({page}: {page: ClubPage}): ReactElement {
+  const {t} = useTranslation();
   const {profile, announcements, rosterStatus} = page;
   const clubId = profile.userId;
   const isManager = useManagesClub(clubId);
@@ -25,21 +26,15 @@ export default function ClubContent({page}: {page: ClubPage}): ReactElement {
       )}
       <Column gap="xs">
         <ClubIdentity page={page} />
-        {isManager ? (
-          <ManagerActions />
-        ) : (
-          <Row>
-            <FollowButton profile={profile} />
-            <MessageRequestButton profile={profile} />
-          </Row>
-        )}
+        {isManager ? <ManagerActions /> : <ViewerActions club={profile} />}
       </Column>
       {rosterStatus !== 'none' && (
         <MembershipCard clubId={clubId} status={rosterStatus} />
       )}
       <ClubAnnouncements items={announcements} />
       <RosterPreview page={page} />
+      <SectionHeading title={t('profiles.shares')} />
     </Column>
   );
-  return <ScrollView>{header}</ScrollView>;
+  return <ProfileShareList authorId={clubId} header={header} />;
 }

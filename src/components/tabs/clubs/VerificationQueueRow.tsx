@@ -1,21 +1,21 @@
-import Clock from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {VerificationQueueItem} from '../../../../domain/clubs/types';
+import {isOverdue} from '../../../../domain/moderation/cases';
 import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
 import {useDisclosure} from '../../../hooks/core/useDisclosure';
 import {commonStyles} from '../../../styles/commonStyles';
 import {colors} from '../../../styles/tokens';
 import {joinDetails} from '../../../utils/formatProfile';
-import {formatDayAndTime, formatElapsedTime} from '../../../utils/formatTime';
+import {formatElapsedTime} from '../../../utils/formatTime';
 import Avatar from '../../ui/Avatar';
 import Button from '../../ui/Button';
 import Column from '../../ui/Column';
 import EqualColumns from '../../ui/EqualColumns';
 import Row from '../../ui/Row';
-import Tag from '../../ui/Tag';
 import Typography from '../../ui/Typography';
+import DeadlineTag from '../moderation/DeadlineTag';
 import DocumentLinks from './DocumentLinks';
 import RejectionSheet from './RejectionSheet';
 
@@ -48,7 +48,7 @@ export default function VerificationQueueRow({
       style={[
         commonStyles.padded,
         commonStyles.borderBottom,
-        dueAt <= now && styles.overdue,
+        isOverdue(request, now) && styles.overdue,
       ]}>
       <Row gap="md">
         <Avatar profile={club} />
@@ -58,11 +58,7 @@ export default function VerificationQueueRow({
             {joinDetails(club.city, formatElapsedTime(submittedAt, now))}
           </Typography>
         </Column>
-        <Tag
-          icon={Clock}
-          tone={dueAt <= now ? 'danger' : 'neutral'}
-          label={formatDayAndTime(dueAt, now)}
-        />
+        <DeadlineTag dueAt={dueAt} now={now} />
       </Row>
       <DocumentLinks urls={request.docUrls} />
       <EqualColumns>

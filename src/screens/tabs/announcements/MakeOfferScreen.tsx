@@ -5,14 +5,14 @@ import OfferForm from '../../../components/tabs/announcements/OfferForm';
 import Header from '../../../components/ui/Header';
 import ResourceView from '../../../components/ui/ResourceView';
 import Screen from '../../../components/ui/Screen';
-import {useApplicantProfile} from '../../../hooks/announcements/useAnnouncements';
+import {useProfile} from '../../../hooks/profiles/useProfile';
 
 type Props = StaticScreenProps<{applicationId: string; playerId: string}>;
 
 export default function MakeOfferScreen({route}: Props): ReactElement {
   const {t} = useTranslation();
   const {applicationId, playerId} = route.params;
-  const state = useApplicantProfile(playerId);
+  const state = useProfile(playerId);
   return (
     <Screen
       header={

@@ -36,7 +36,7 @@ export default function OwnClubScreen(): ReactElement {
         />
       }>
       <ResourceView state={state}>
-        {page => <ClubContent page={{...page, profile}} />}
+        {page => <ClubContent page={page} />}
       </ResourceView>
     </Screen>
   );
