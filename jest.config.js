@@ -6,6 +6,6 @@ module.exports = {
   setupFiles: ['./test/app/setup.js'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!@?(react-native|react-navigation|expo|firebase|shopify|lucide|standard-navigation))',
+    'node_modules/(?!@?(react-native|react-navigation|expo|firebase|shopify|lucide|notifee|standard-navigation))',
   ],
 };

@@ -72,7 +72,6 @@ export const AppStack = createNativeStackNavigator({
     Public: {
       screens: {
         ...clubsRoutes.public,
-        ...feedRoutes.public,
         ...profilesRoutes.public,
         ...settingsRoutes.public,
       },

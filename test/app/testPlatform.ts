@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {dateInput} from '../../src/platform/native/dateInput';
 import {createFirebaseClients} from '../../src/platform/native/firebase';
+import {createTestMedia} from './media/testMedia';
 
 let firebase;
 let storageCount = 0;
@@ -21,6 +22,7 @@ export function createTestPlatform(overrides = {}) {
     crashReporter: {reportError: jest.fn()},
     dateInput,
     shareSheet: {shareText: jest.fn(), shareFile: jest.fn()},
+    media: createTestMedia(),
     ...overrides,
   };
 }

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Onboarding} from '../../hooks/accounts/useOnboarding';
+import LegalLinks from '../tabs/settings/LegalLinks';
 import Checkbox from '../ui/Checkbox';
 import FormControl from '../ui/FormControl';
 import FormTextField, {EMAIL_INPUT_PROPS} from '../ui/FormTextField';
@@ -38,6 +39,7 @@ export default function AgreementStep({
         title={t('accounts.agreement.privacyTitle')}
         message={t('accounts.agreement.privacySummary')}
       />
+      <LegalLinks />
       <FormControl control={control} name="hasAcceptedTerms">
         {props => (
           <Checkbox {...props} label={t('accounts.agreement.acceptTerms')} />

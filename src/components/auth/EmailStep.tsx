@@ -7,6 +7,7 @@ import {isTransientRefusal} from '../../../domain/refusal';
 import type {SignIn} from '../../hooks/accounts/useSignIn';
 import {commonStyles} from '../../styles/commonStyles';
 import {spacing} from '../../styles/tokens';
+import LegalLinks from '../tabs/settings/LegalLinks';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import FormError from '../ui/FormError';
@@ -59,11 +60,14 @@ export default function EmailStep({signIn}: {signIn: SignIn}): ReactElement {
             isLoading={requestCode.isPending}
             onPress={submitEmail}
           />
-          <Hint
-            icon={Lock}
-            text={t('accounts.welcome.emailPrivacy')}
-            isCentered
-          />
+          <Column gap="none">
+            <Hint
+              icon={Lock}
+              text={t('accounts.welcome.emailPrivacy')}
+              isCentered
+            />
+            <LegalLinks />
+          </Column>
         </Column>
       </ScrollContent>
     </Screen>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {commonStyles} from '../../styles/commonStyles';
@@ -30,6 +30,7 @@ export default function Header({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
@@ -44,12 +45,17 @@ export default function Header({
             role="heading"
             variant="heading"
             align="center"
-            numberOfLines={1}>
+            numberOfLines={1}
+            style={{marginLeft: actionsWidth - sizes.touchTarget}}>
             {title}
           </Typography>
         )}
       </View>
-      <Row gap="none" justify="flex-end" style={styles.actions}>
+      <Row
+        gap="none"
+        justify="flex-end"
+        style={styles.actions}
+        onLayout={({nativeEvent}) => setActionsWidth(nativeEvent.layout.width)}>
         {actions}
       </Row>
     </Row>

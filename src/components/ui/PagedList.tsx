@@ -1,5 +1,9 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useState, type ReactElement, type Ref} from 'react';
 import {RefreshControl} from 'react-native';
 import type {PagedResourceState} from '../../hooks/core/useResource';
 import {colors} from '../../styles/tokens';
@@ -9,6 +13,7 @@ import Skeleton from './Skeleton';
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   state: PagedResourceState<Item>;
   emptyState: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list with pull to refresh, paging, and loading, empty and error states. */

@@ -1,3 +1,4 @@
+import {PROFILE_LABELS} from '../../../domain/profiles/labels';
 import type {CommonRefusalCode} from '../../../domain/refusalCodes';
 import type tr from './tr';
 
@@ -53,16 +54,7 @@ export default {
     hoursAgo: '{{count}} h ago',
     daysAgo: '{{count}} d ago',
   },
-  positions: {
-    GK: 'Goalkeeper',
-    CB: 'Centre-back',
-    FB: 'Full-back',
-    DM: 'Defensive midfielder',
-    CM: 'Central midfielder',
-    AM: 'Attacking midfielder',
-    W: 'Winger',
-    ST: 'Striker',
-  },
+  positions: PROFILE_LABELS.en.positions,
   positionCodes: {
     GK: 'GK',
     CB: 'CB',
@@ -73,18 +65,8 @@ export default {
     W: 'W',
     ST: 'ST',
   },
-  attributes: {
-    speed: 'Speed',
-    passer: 'Passer',
-    finisher: 'Finisher',
-    dribbler: 'Dribbler',
-    header: 'Header',
-    reflexes: 'Reflexes',
-    tackler: 'Tackler',
-    stamina: 'Stamina',
-    vision: 'Vision',
-  },
-  badges: {bronze: 'Bronze', silver: 'Silver', gold: 'Gold'},
+  attributes: PROFILE_LABELS.en.attributes,
+  badges: PROFILE_LABELS.en.badges,
   rateLimits: {
     signInCodesPerEmailAndIp: 'codes a day',
     signInCodesPerEmail: 'codes a day',

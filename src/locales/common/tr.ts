@@ -1,4 +1,5 @@
 import type {RateLimitName} from '../../../domain/limits';
+import {PROFILE_LABELS} from '../../../domain/profiles/labels';
 import type {CommonRefusalCode} from '../../../domain/refusalCodes';
 
 const rateLimits: Record<RateLimitName, string> = {
@@ -74,16 +75,7 @@ export default {
     hoursAgo: '{{count}} sa önce',
     daysAgo: '{{count}} gün önce',
   },
-  positions: {
-    GK: 'Kaleci',
-    CB: 'Stoper',
-    FB: 'Bek',
-    DM: 'Ön libero',
-    CM: 'Merkez orta saha',
-    AM: 'Ofansif orta saha',
-    W: 'Kanat',
-    ST: 'Santrfor',
-  },
+  positions: PROFILE_LABELS.tr.positions,
   positionCodes: {
     GK: 'KL',
     CB: 'STP',
@@ -94,18 +86,8 @@ export default {
     W: 'KNT',
     ST: 'SNT',
   },
-  attributes: {
-    speed: 'Hız',
-    passer: 'Pas',
-    finisher: 'Şut',
-    dribbler: 'Çalım',
-    header: 'Kafa',
-    reflexes: 'Refleks',
-    tackler: 'Top kapma',
-    stamina: 'Dayanıklılık',
-    vision: 'Oyun görüşü',
-  },
-  badges: {bronze: 'Bronz', silver: 'Gümüş', gold: 'Altın'},
+  attributes: PROFILE_LABELS.tr.attributes,
+  badges: PROFILE_LABELS.tr.badges,
   rateLimits,
 };
 

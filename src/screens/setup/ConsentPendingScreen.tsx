@@ -7,6 +7,7 @@ import ConsentTimeline from '../../components/auth/ConsentTimeline';
 import GuardianEmailSheet from '../../components/auth/GuardianEmailSheet';
 import SignOutHeader from '../../components/auth/SignOutHeader';
 import StepHeading from '../../components/auth/StepHeading';
+import DataRightsLinks from '../../components/tabs/settings/DataRightsLinks';
 import Button from '../../components/ui/Button';
 import ErrorText from '../../components/ui/ErrorText';
 import Hint from '../../components/ui/Hint';
@@ -53,6 +54,7 @@ export default function ConsentPendingScreen(): ReactElement {
         />
         {consentRequest && <ConsentTimeline request={consentRequest} />}
         <Hint icon={EyeOff} text={t('accounts.consent.privacyHint')} />
+        <DataRightsLinks />
       </ScrollContent>
       <GuardianEmailSheet
         title={t('accounts.consent.changeGuardian')}

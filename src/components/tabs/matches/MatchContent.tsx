@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type {ReactElement} from 'react';
@@ -5,13 +6,16 @@ import {useTranslation} from 'react-i18next';
 import {isUpcoming} from '../../../../domain/matches/schedule';
 import type {MatchView} from '../../../hooks/matches/useMatch';
 import {useRepeatMatch} from '../../../hooks/matches/useMatchActions';
+import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import Button from '../../ui/Button';
 import Column from '../../ui/Column';
+import Icon from '../../ui/Icon';
 import InfoCard from '../../ui/InfoCard';
 import ProfileRow from '../../ui/ProfileRow';
 import ScrollContent from '../../ui/ScrollContent';
 import SectionHeading from '../../ui/SectionHeading';
 import Typography from '../../ui/Typography';
+import HiddenNotice from '../moderation/HiddenNotice';
 import KickOff from './KickOff';
 import PlayerStatus from './PlayerStatus';
 import ResponseSections from './ResponseSections';
@@ -26,6 +30,7 @@ export default function MatchContent({
   now: number;
 }): ReactElement {
   const {t} = useTranslation();
+  const openProfile = useOpenProfile();
   const {repeatMatch, isPending} = useRepeatMatch();
   const {match, organiser, relation, isMember} = view;
   const isOrganiser = relation === 'organiser';
@@ -33,6 +38,9 @@ export default function MatchContent({
   const showsResponses = isOrganiser && !isPlayed;
   return (
     <ScrollContent>
+      {match.hidden && (
+        <HiddenNotice target={{targetType: 'match', targetId: match.id}} />
+      )}
       <KickOff match={match} now={now} />
       <Column gap="md">
         <PlayerStatus view={view} now={now} />
@@ -57,7 +65,11 @@ export default function MatchContent({
       {!isOrganiser && organiser && (
         <Column gap="md">
           <SectionHeading title={t('matches.sections.organiser')} />
-          <ProfileRow profile={organiser} />
+          <ProfileRow
+            profile={organiser}
+            trailing={<Icon glyph={ChevronRight} color="muted" />}
+            onPress={() => openProfile(organiser)}
+          />
         </Column>
       )}
       {match.note !== '' && <Typography color="body">{match.note}</Typography>}

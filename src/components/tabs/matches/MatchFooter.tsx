@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isUpcoming} from '../../../../domain/matches/schedule';
@@ -9,7 +11,7 @@ import {useMatchCommand} from '../../../hooks/matches/useMatchActions';
 import Button from '../../ui/Button';
 import Typography from '../../ui/Typography';
 
-/** The main action of a user who is not a member of the match. */
+/** The main action, which depends on the user's relation to the match. */
 export default function MatchFooter({
   view,
   now,
@@ -18,12 +20,29 @@ export default function MatchFooter({
   now: number;
 }): ReactElement | null {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isPlayer = useIsPlayer();
   const respond = useMatchCommand('respondToMatch');
   const respondAsKeeper = useMatchCommand('respondToMatch');
   const withdraw = useMatchCommand('withdrawResponse');
   const {match, relation, response} = view;
   const matchId = match.id;
+  if (view.isMember) {
+    return (
+      <Button
+        variant={relation === 'organiser' ? 'secondary' : 'primary'}
+        icon={MessagesSquare}
+        label={t('matches.actions.openChat')}
+        onPress={() =>
+          navigation.navigate(
+            'Conversation',
+            {conversationId: matchId},
+            {pop: true},
+          )
+        }
+      />
+    );
+  }
   if (!isPlayer || relation === 'declined' || !isUpcoming(match, now)) {
     return null;
   }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -16,6 +17,7 @@ import {
 } from '../../../hooks/matches/useMatchActions';
 import IconButton from '../../ui/IconButton';
 import MenuSheet from '../../ui/MenuSheet';
+import ReportSheet from '../moderation/ReportSheet';
 
 export default function MatchMenu({
   view,
@@ -27,6 +29,7 @@ export default function MatchMenu({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menu = useDisclosure();
+  const reportSheet = useDisclosure();
   const shareMatch = useShareMatch();
   const cancel = useMatchCommand('cancelMatch');
   const withdraw = useMatchCommand('withdrawResponse');
@@ -57,6 +60,11 @@ export default function MatchMenu({
         onPress: () =>
           runIfConfirmed('withdraw', () => withdraw.run({matchId})),
       },
+    !isOrganiser && {
+      icon: Flag,
+      label: t('common.report'),
+      onPress: reportSheet.open,
+    },
   ];
   return (
     <>
@@ -67,18 +75,21 @@ export default function MatchMenu({
           onPress={() => shareMatch(match)}
         />
       )}
-      {items.some(Boolean) && (
-        <IconButton
-          icon={Ellipsis}
-          label={t('common.more')}
-          onPress={menu.open}
-        />
-      )}
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.more')}
+        onPress={menu.open}
+      />
       <MenuSheet
         title={t('matches.title')}
         isOpen={menu.isOpen}
         onClose={menu.close}
         items={items}
+      />
+      <ReportSheet
+        target={{targetType: 'match', targetId: matchId}}
+        isOpen={reportSheet.isOpen}
+        onClose={reportSheet.close}
       />
     </>
   );

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getBestBadge} from '../../../../domain/matches/responder';
 import type {ResponseWithPlayer} from '../../../hooks/matches/useResponders';
+import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import {commonStyles} from '../../../styles/commonStyles';
 import {avatarSizes, spacing} from '../../../styles/tokens';
 import {joinDetails} from '../../../utils/formatProfile';
@@ -27,6 +28,7 @@ export default function ResponseRow({
   actions,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const openProfile = useOpenProfile();
   if (!responder) {
     return (
       <Row gap="md" style={[commonStyles.borderBottom, styles.row]}>
@@ -56,6 +58,7 @@ export default function ResponseRow({
         profile={profile}
         subtitle={`${positionNames.join(', ')}\n${t('matches.responder.playedCount', {count: playedMatchCount})}`}
         trailing={actions}
+        onPress={() => openProfile(profile)}
       />
       {hasTags && (
         <Row isWrapping gap="xs" style={styles.tags}>

@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {useAccount} from '../../../hooks/accounts/useAccount';
 import type {MatchView} from '../../../hooks/matches/useMatch';
 import {useResponders} from '../../../hooks/matches/useResponders';
+import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import Column from '../../ui/Column';
 import ProfileRow from '../../ui/ProfileRow';
 import SectionHeading from '../../ui/SectionHeading';
 import Typography from '../../ui/Typography';
+import EndorseButton from '../endorsements/EndorseButton';
 
 /** A member's view of the other members. After the match, each can be endorsed. */
 export default function SquadSection({
@@ -15,6 +17,7 @@ export default function SquadSection({
   view: MatchView;
 }): ReactElement | null {
   const {t} = useTranslation();
+  const openProfile = useOpenProfile();
   const userId = useAccount().id;
   const {match, organiser} = view;
   const responders = useResponders(match.id, match.approvedCount).data ?? [];
@@ -39,7 +42,12 @@ export default function SquadSection({
         <Typography color="body">{t('matches.endorse.message')}</Typography>
       )}
       {teammates.map(profile => (
-        <ProfileRow key={profile.userId} profile={profile} />
+        <ProfileRow
+          key={profile.userId}
+          profile={profile}
+          trailing={isPlayed && <EndorseButton profile={profile} />}
+          onPress={() => openProfile(profile)}
+        />
       ))}
     </Column>
   );

@@ -33,7 +33,7 @@ export default function MatchScreen({
           actions={view && <MatchMenu view={view} now={now} />}
         />
       }
-      footer={view && !view.isMember && <MatchFooter view={view} now={now} />}>
+      footer={view && <MatchFooter view={view} now={now} />}>
       <ResourceView state={state}>
         {data => <MatchContent view={data} now={now} />}
       </ResourceView>
