@@ -22,20 +22,20 @@ const YEAR_MS = 365 * DAY_MS;
 
 // prettier-ignore
 const SAMPLE_PROFILES: SampleProfile[] = [
-  {name: 'oguz', foot: 'left', heightCm: 178, weightKg: 72, availability: ['weekday_evening', 'weekend'], bio: 'Gol atmak güzel, attırmak daha güzel.', seasons: [['Martıburnu SK', 11, 5, 8], ['Martıburnu SK', 24, 9, 13], ['Çamlıyaka Gençlik', 19, 4, 7]]},
+  {name: 'oguz', foot: 'left', heightCm: 178, weightKg: 72, availability: ['weekday_evening', 'weekend'], bio: 'Gol atmak güzel, attırmak daha güzel.', seasons: [['Koşuyolu Dostluk', 11, 5, 8], ['Koşuyolu Dostluk', 24, 9, 13], ['Çamlıyaka Gençlik', 19, 4, 7]]},
   {name: 'burak', foot: 'right', heightCm: 186, weightKg: 84, availability: ['weekday_evening'], bio: 'Altı yıldır her hafta Fikirtepe’de maç kuruyorum. Geç kalan kaleye geçer.', seasons: [['Martıburnu SK', 12, 1, 0], ['Martıburnu SK', 26, 3, 1], ['Martıburnu SK', 22, 2, 2], ['Taşburç İdman', 18, 0, 1]]},
   {name: 'zeynep', foot: 'right', heightCm: 176, weightKg: 66, availability: ['weekday_evening', 'weekend'], bio: 'Kaleci arıyorsanız eldivenler çantada. Anadolu yakasında her sahaya gelirim.', seasons: [['Kuzguncuk Kadın FK', 9, 0, 1], ['Kuzguncuk Kadın FK', 18, 0, 2]]},
-  {name: 'arda', foot: 'right', heightCm: 171, weightKg: 60, availability: ['weekend'], bio: 'Okul takımında sağ kanadım. Hedefim bir kulübün altyapısı.', seasons: [['Lise takımı', 7, 6, 3], ['Lise takımı', 12, 8, 4]]},
+  {name: 'arda', foot: 'right', heightCm: 171, weightKg: 60, availability: ['weekend'], bio: 'Okul takımında sağ kanadım. Bu sezon Martıburnu altyapısına girdim.', seasons: [['Martıburnu SK', 7, 6, 3], ['Lise takımı', 12, 8, 4]]},
   {name: 'mert', foot: 'both', heightCm: 174, weightKg: 64, availability: ['weekend'], bio: 'İki kanatta da oynarım.', seasons: [['Lise takımı', 8, 4, 6]]},
   {name: 'defne', foot: 'left', heightCm: 168, weightKg: 59, availability: ['weekend'], bio: 'Sol bek. Bindirmeyi severim, geri dönmeyi de unutmam.', seasons: []},
-  {name: 'emre', foot: 'right', heightCm: 180, weightKg: 76, availability: ['weekday_evening'], bio: 'Gündüz muhasebe, akşam orta saha. Frikikler bende.', seasons: [['Koşuyolu Dostluk', 10, 3, 4], ['Koşuyolu Dostluk', 20, 5, 6]]},
+  {name: 'emre', foot: 'right', heightCm: 180, weightKg: 76, availability: ['weekday_evening'], bio: 'Gündüz muhasebe, akşam orta saha. Frikikler bende.', seasons: [['Martıburnu SK', 10, 3, 4], ['Koşuyolu Dostluk', 20, 5, 6]]},
   {name: 'kaan', foot: 'left', heightCm: 175, weightKg: 68, availability: ['weekday_evening', 'weekend'], bio: 'Sol kanat. Önüme atın, yetişirim.', seasons: [['Taşburç İdman', 12, 7, 5], ['Taşburç İdman', 21, 10, 9]]},
   {name: 'selin', foot: 'both', heightCm: 166, weightKg: 57, availability: ['weekday_evening'], bio: 'Göztepe’de karma maçlar kuruyorum. Yeni başlayanlara da yer var.', seasons: [['Kuzguncuk Kadın FK', 9, 6, 4]]},
   {name: 'tolga', foot: 'right', heightCm: 183, weightKg: 82, availability: ['weekday_evening'], bio: 'Topu kazanır, en yakındakine veririm.', seasons: [['Martıburnu SK', 10, 0, 2], ['Çamlıyaka Gençlik', 23, 1, 3]]},
   {name: 'cagri', foot: 'right', heightCm: 188, weightKg: 85, availability: ['weekend'], bio: 'Ortayı kesin, gerisini düşünmeyin.', seasons: [['Martıburnu SK', 12, 11, 2], ['Martıburnu SK', 25, 19, 4]]},
   {name: 'ilker', foot: 'right', heightCm: 181, weightKg: 86, availability: ['weekend'], bio: 'Lisansı bıraktım, golü bırakmadım.', seasons: []},
   {name: 'yigit', foot: 'right', heightCm: 177, weightKg: 69, availability: ['weekday_evening', 'weekend'], bio: 'Üniversite birinci sınıf. Düzenli oynayacağım bir kulüp arıyorum.', seasons: [['Üniversite takımı', 6, 2, 3], ['Lise takımı', 14, 9, 5]]},
-  {name: 'baris', foot: 'right', heightCm: 179, weightKg: 73, availability: ['weekend'], bio: 'Sağ çizgi baştan sona benim.', seasons: [['Ayrancı Gücü', 11, 1, 5], ['Çamlıyaka Gençlik', 20, 2, 6]]},
+  {name: 'baris', foot: 'right', heightCm: 179, weightKg: 73, availability: ['weekend'], bio: 'Sağ çizgi baştan sona benim.', seasons: [['Çamlıyaka Gençlik', 11, 1, 5], ['Ayrancı Gücü', 20, 2, 6]]},
   {name: 'umut', foot: 'left', heightCm: 190, weightKg: 83, availability: ['weekday_evening'], bio: 'Penaltıda köşeyi bilirim.', seasons: [['Bostanlı Körfez', 12, 0, 0]]},
 ];
 

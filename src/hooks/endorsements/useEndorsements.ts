@@ -38,7 +38,10 @@ export function useReviewEndorsement(): CommandAction<'reviewEndorsement'> {
   const {t} = useTranslation();
   const {showToast, showRefusal} = useFeedback();
   return useCommand('reviewEndorsement', {
-    invalidates: [getEndorsementReviewsResource().key],
+    invalidates: [
+      getEndorsementReviewsResource().key,
+      ['countModerationQueues'],
+    ],
     onSuccess: (_result, {decision}) =>
       showToast(t(`endorsements.queue.results.${decision}`)),
     onRefusal: showRefusal,

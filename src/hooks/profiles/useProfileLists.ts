@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {getQueryTerm} from '../../../domain/profiles/search';
 import type {
   FollowDirection,
@@ -10,14 +9,13 @@ import {
   getSearchResource,
   getSuggestionsResource,
 } from '../../services/profiles/resources';
+import {useDebouncedValue} from '../core/useDebouncedValue';
 import {
   usePagedResource,
   useResource,
   type PagedResourceState,
   type ResourceState,
 } from '../core/useResource';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 export function useSuggestedPlayers(): ResourceState<ProfileSummary[]> {
   return useResource(getSuggestionsResource());
@@ -35,14 +33,7 @@ export function useProfileSearch(
   text: string,
   kind: ProfileSummary['kind'] | null,
 ): PagedResourceState<ProfileSummary> | null {
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setQuery(searchKey(text)),
-      SEARCH_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [text]);
+  const query = useDebouncedValue(searchKey(text));
   const state = usePagedResource(
     getQueryTerm(query) === null ? null : getSearchResource(query, kind),
   );
