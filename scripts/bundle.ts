@@ -9,7 +9,7 @@ import {runScript} from './runScript';
 import {allowExampleSettings} from './settings';
 
 async function buildPlatform(platform: PhonePlatform): Promise<void> {
-  const bundlePath = await buildPhoneBundle(platform);
+  const bundlePath = await buildPhoneBundle(platform, `build/${platform}`);
   for (const filePath of [bundlePath, await compileBytecode(bundlePath)]) {
     console.log(
       `${filePath}: ${(await readMegabytes(filePath)).toFixed(2)} MB`,

@@ -36,8 +36,8 @@ async function readModulePaths(sourceMapPath: string): Promise<string[]> {
 /** Builds and checks the minified release bundle of `platform`, and returns its path. */
 export async function buildPhoneBundle(
   platform: PhonePlatform,
+  outputDirectory: string,
 ): Promise<string> {
-  const outputDirectory = `build/${platform}`;
   const bundlePath = `${outputDirectory}/index.${platform}.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
   await rm(outputDirectory, {recursive: true, force: true});

@@ -19,13 +19,16 @@ setLogLevel('silent');
  * The server in this process, on an emulator project of its own. Nothing runs
  * in the background: call `runBackgroundWork` or `runSweep`.
  */
-class TestServer extends LocalServer {
+export class TestServer extends LocalServer {
   mails;
   cleanups = [];
 
-  constructor() {
+  constructor(
+    stack = readStack(),
+    projectId = `demo-${generateId().slice(0, 20)}`,
+  ) {
     const mails = [];
-    super(readStack(), `demo-${generateId().slice(0, 20)}`, {
+    super(stack, projectId, {
       async send(mail) {
         mails.push(mail);
       },
