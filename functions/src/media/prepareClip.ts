@@ -1,13 +1,4 @@
-import {
-  BufferSource,
-  BufferTarget,
-  Conversion,
-  Input,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-} from 'mediabunny';
+import type {Input} from 'mediabunny';
 import {
   MAX_CLIP_SECONDS,
   requireClipDuration,
@@ -19,8 +10,13 @@ import type {PreparedUpload} from './preparedUpload';
 /** A clip that was trimmed without re-encoding keeps unplayed frames back to the previous key frame. */
 const MAX_PRE_ROLL_SECONDS = 5;
 
-function openClip(bytes: Buffer): Input {
-  return new Input({source: new BufferSource(bytes), formats: [MP4, QTFF]});
+async function openClip(bytes: Buffer): Promise<Input> {
+  // Loaded on demand, which keeps it out of the other functions' cold starts.
+  const mediabunny = await import('mediabunny');
+  return new mediabunny.Input({
+    source: new mediabunny.BufferSource(bytes),
+    formats: [mediabunny.MP4, mediabunny.QTFF],
+  });
 }
 
 /** Measures the packets' timestamps, because the duration in the header can be false. */
@@ -31,6 +27,8 @@ async function measureDuration(input: Input): Promise<number> {
 
 /** Copies the primary video and audio packets into a new MP4 without tags or other tracks. */
 async function remuxClip(input: Input): Promise<Buffer> {
+  const {BufferTarget, Conversion, Mp4OutputFormat, Output} =
+    await import('mediabunny');
   const target = new BufferTarget();
   const conversion = await Conversion.init({
     input,
@@ -59,10 +57,10 @@ export async function prepareClip(
     readBytes: async (position, length) =>
       sourceBytes.subarray(position, position + length),
   });
-  const source = openClip(sourceBytes);
+  const source = await openClip(sourceBytes);
   const durationSec = requireClipDuration(await measureDuration(source));
   const bytes = await remuxClip(source);
-  const result = openClip(bytes);
+  const result = await openClip(bytes);
   const videoTrack = await result.getPrimaryVideoTrack();
   if (!videoTrack) {
     throw new Refusal('fileDamaged');

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {MAX_PHOTO_MEGAPIXELS} from '../../../domain/media/limits';
 import {Refusal} from '../../../domain/refusal';
 import type {PreparedUpload} from './preparedUpload';
@@ -12,6 +11,8 @@ export async function preparePhoto(
   bytes: Buffer,
   kind: 'photo' | 'document',
 ): Promise<PreparedUpload> {
+  // Loaded on demand, which keeps it out of the other functions' cold starts.
+  const {default: sharp} = await import('sharp');
   const {width, height} = await sharp(bytes, {
     limitInputPixels: false,
   }).metadata();

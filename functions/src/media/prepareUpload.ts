@@ -1,8 +1,11 @@
+import * as logger from 'firebase-functions/logger';
 import {requireFormat} from '../../../domain/media/formats';
 import {assertFileSize} from '../../../domain/media/limits';
 import type {MediaKind} from '../../../domain/media/types';
 import {Refusal} from '../../../domain/refusal';
+import {prepareClip} from './prepareClip';
 import type {PreparedUpload} from './preparedUpload';
+import {preparePhoto} from './preparePhoto';
 
 /** PDF readers look for the end-of-file marker in this many final bytes. */
 const PDF_TRAILER_LENGTH = 1024;
@@ -21,7 +24,11 @@ function preparePdf(bytes: Buffer): PreparedUpload {
 }
 
 function refuseUndecodableFile(error: unknown): never {
-  throw error instanceof Refusal ? error : new Refusal('fileDamaged');
+  if (error instanceof Refusal) {
+    throw error;
+  }
+  logger.warn(`An upload could not be decoded: ${error}`);
+  throw new Refusal('fileDamaged');
 }
 
 /**
@@ -36,11 +43,7 @@ export async function prepareUpload(
   if (requireFormat(bytes, kind) === 'PDF') {
     return preparePdf(bytes);
   }
-  // The codecs load on demand, which keeps them out of the other functions' cold starts.
-  if (kind === 'video') {
-    const {prepareClip} = await import('./prepareClip');
-    return prepareClip(bytes).catch(refuseUndecodableFile);
-  }
-  const {preparePhoto} = await import('./preparePhoto');
-  return preparePhoto(bytes, kind).catch(refuseUndecodableFile);
+  const preparation =
+    kind === 'video' ? prepareClip(bytes) : preparePhoto(bytes, kind);
+  return preparation.catch(refuseUndecodableFile);
 }
