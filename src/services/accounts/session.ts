@@ -5,6 +5,7 @@ import {Outbox} from '../offline/outbox';
 import {outboxOperations} from '../offline/outboxOperations';
 import {createQueryClient} from '../offline/queryClient';
 import {getUserKeyPrefix, removeByPrefix} from '../offline/storage';
+import {getAccountResource, getProfileResource} from './resources';
 
 /** The data layer of one user, or of a visitor. */
 export interface Session {
@@ -12,7 +13,8 @@ export interface Session {
   queryClient: QueryClient;
   /** A visitor's outbox stays empty and never starts. */
   outbox: Outbox;
-  close(): void;
+  /** Resolves after the last write to the device's storage. */
+  close(): Promise<void>;
 }
 
 export async function openSession(
@@ -25,18 +27,25 @@ export async function openSession(
     outboxOperations,
   );
   if (userId === null) {
-    return {userId, queryClient, outbox, close: () => queryClient.clear()};
+    return {
+      userId,
+      queryClient,
+      outbox,
+      close: async () => queryClient.clear(),
+    };
   }
-  const mirror = new Mirror(platform, queryClient, userId);
+  const mirror = new Mirror(platform, queryClient, userId, [
+    getAccountResource(userId).key,
+    getProfileResource(userId).key,
+  ]);
   await Promise.all([
     mirror.restore().catch(platform.crashReporter.reportError),
     outbox.restore(),
   ]);
   const stopMirror = mirror.start();
   const stopOutbox = outbox.start();
-  const close = (): void => {
-    stopMirror();
-    stopOutbox();
+  const close = async (): Promise<void> => {
+    await Promise.all([stopMirror(), stopOutbox()]);
     queryClient.clear();
   };
   return {userId, queryClient, outbox, close};

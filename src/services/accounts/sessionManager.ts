@@ -1,5 +1,6 @@
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 import type {Platform} from '../../platform/types';
+import {removePushToken} from '../notices/pushToken';
 import {eraseLocalData, openSession, type Session} from './session';
 
 const STORAGE_KEY = 'session/v1';
@@ -8,6 +9,8 @@ interface StoredSession {
   /** The user whose data is on this device. It outlasts an involuntary sign-out. */
   ownerId: string;
   isSignedIn: boolean;
+  /** Set while a chosen sign-out runs, so that the next launch completes an interrupted one. */
+  isSigningOut?: boolean;
 }
 
 /**
@@ -26,16 +29,17 @@ export class SessionManager {
 
   /** Starts following the signed-in user, and returns a function that stops. */
   start(): () => void {
-    void this.enqueueTransition(async () => {
-      const stored = await this.readStoredSession();
-      await this.switchUser(stored?.isSignedIn ? stored.ownerId : null);
-    });
-    const unsubscribe = onAuthStateChanged(this.platform.firebase.auth, user =>
-      this.enqueueTransition(() => this.switchUser(user?.uid ?? null)),
+    const {auth} = this.platform.firebase;
+    void this.enqueueTransition(() => this.restoreSession());
+    // An event can be out of date when its transition runs, so the transition reads `currentUser`.
+    const unsubscribe = onAuthStateChanged(auth, () =>
+      this.enqueueTransition(() =>
+        this.switchUser(auth.currentUser?.uid ?? null),
+      ),
     );
     return () => {
       unsubscribe();
-      void this.enqueueTransition(async () => this.closeSession());
+      void this.enqueueTransition(() => this.closeSession());
     };
   }
 
@@ -43,13 +47,9 @@ export class SessionManager {
   signOutAndErase = (): Promise<void> =>
     this.enqueueTransition(async () => {
       const stored = await this.readStoredSession();
-      this.closeSession();
-      await signOut(this.platform.firebase.auth);
       if (stored) {
-        await eraseLocalData(this.platform, stored.ownerId);
+        await this.signOutOwner(stored.ownerId);
       }
-      await this.platform.storage.removeItem(STORAGE_KEY);
-      await this.switchUser(null);
     });
 
   private enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
@@ -59,31 +59,67 @@ export class SessionManager {
     return this.lastTransition;
   }
 
-  private async readStoredSession(): Promise<StoredSession | null> {
-    const text = await this.platform.storage.getItem(STORAGE_KEY);
-    return text === null ? null : (JSON.parse(text) as StoredSession);
+  private async restoreSession(): Promise<void> {
+    const stored = await this.readStoredSession();
+    await (stored?.isSigningOut
+      ? this.signOutOwner(stored.ownerId)
+      : this.replaceSession(stored?.isSignedIn ? stored.ownerId : null));
   }
 
-  private closeSession(): void {
-    this.session?.close();
-    this.session = null;
+  /** The visitor's session opens first, because the later steps can wait for the network. */
+  private async signOutOwner(ownerId: string): Promise<void> {
+    const {platform} = this;
+    const {auth} = platform.firebase;
+    await this.writeStoredSession({
+      ownerId,
+      isSignedIn: false,
+      isSigningOut: true,
+    });
+    await this.replaceSession(null);
+    await removePushToken(platform, ownerId);
+    await eraseLocalData(platform, ownerId);
+    await auth.authStateReady();
+    if (auth.currentUser?.uid === ownerId) {
+      await signOut(auth);
+    }
+    await platform.storage.removeItem(STORAGE_KEY);
   }
 
   private async switchUser(userId: string | null): Promise<void> {
     if (this.session?.userId === userId) {
       return;
     }
-    this.closeSession();
+    await this.closeSession();
     const previousOwnerId = (await this.readStoredSession())?.ownerId;
     const ownerId = userId ?? previousOwnerId;
     if (previousOwnerId !== undefined && previousOwnerId !== ownerId) {
       await eraseLocalData(this.platform, previousOwnerId);
     }
     if (ownerId !== undefined) {
-      const stored: StoredSession = {ownerId, isSignedIn: userId !== null};
-      await this.platform.storage.setItem(STORAGE_KEY, JSON.stringify(stored));
+      await this.writeStoredSession({ownerId, isSignedIn: userId !== null});
     }
-    this.session = await openSession(this.platform, userId);
-    this.onChange(this.session);
+    await this.replaceSession(userId);
+  }
+
+  private async replaceSession(userId: string | null): Promise<void> {
+    if (this.session?.userId !== userId) {
+      await this.closeSession();
+      this.session = await openSession(this.platform, userId);
+      this.onChange(this.session);
+    }
+  }
+
+  private async closeSession(): Promise<void> {
+    await this.session?.close();
+    this.session = null;
+  }
+
+  private async readStoredSession(): Promise<StoredSession | null> {
+    const text = await this.platform.storage.getItem(STORAGE_KEY);
+    return text === null ? null : (JSON.parse(text) as StoredSession);
+  }
+
+  private writeStoredSession(stored: StoredSession): Promise<void> {
+    return this.platform.storage.setItem(STORAGE_KEY, JSON.stringify(stored));
   }
 }

@@ -6,7 +6,7 @@ import type {
   CommandResult,
 } from '../../../domain/commands';
 import type {Platform} from '../../platform/types';
-import {sendRequest} from './request';
+import {sendWithToken} from './request';
 
 export function callCommand<Name extends CommandName>(
   platform: Platform,
@@ -14,19 +14,15 @@ export function callCommand<Name extends CommandName>(
   input: CommandInput<Name>,
   timeoutMs?: number,
 ): Promise<CommandResult<Name>> {
-  const {auth, functions} = platform.firebase;
+  const {functions} = platform.firebase;
   const send = async (): Promise<CommandResult<Name>> => {
-    // The callable SDK ignores a failed token refresh and sends the request
-    // without a token. Refreshing first reports it as a network failure.
-    await auth.authStateReady();
-    await auth.currentUser?.getIdToken();
     const {data} = await httpsCallable(
       functions,
       'api',
     )({name, input: removeUndefined(input)});
     return data as CommandResult<Name>;
   };
-  return sendRequest(platform, send, timeoutMs);
+  return sendWithToken(platform, send, timeoutMs);
 }
 
 /** The callable SDK encodes an undefined property as null, which schemas refuse. */

@@ -7,12 +7,17 @@ const REFUSAL_CODE_BY_FIREBASE_CODE: Record<string, RefusalCode> = {
   // The callable SDK reports a failed connection as "internal".
   'functions/internal': 'offline',
   'functions/deadline-exceeded': 'timeout',
+  // A 502 from Google's front end.
+  'functions/unknown': 'serverBusy',
   'functions/unavailable': 'serverBusy',
   'functions/resource-exhausted': 'serverBusy',
   'functions/unauthenticated': 'unauthenticated',
   'auth/network-request-failed': 'offline',
   'auth/too-many-requests': 'serverBusy',
   'auth/user-token-expired': 'unauthenticated',
+  'auth/user-disabled': 'unauthenticated',
+  'auth/invalid-refresh-token': 'unauthenticated',
+  unauthenticated: 'unauthenticated',
   unavailable: 'offline',
   'deadline-exceeded': 'timeout',
   'resource-exhausted': 'serverBusy',

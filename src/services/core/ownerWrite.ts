@@ -1,6 +1,6 @@
 import {runTransaction, type Transaction} from 'firebase/firestore';
 import type {Platform} from '../../platform/types';
-import {sendRequest} from './request';
+import {sendWithToken} from './request';
 
 /**
  * Commits a user's direct write to their own documents. Offline, `setDoc` waits
@@ -10,7 +10,7 @@ export function sendOwnerWrite(
   platform: Platform,
   write: (transaction: Transaction) => unknown,
 ): Promise<void> {
-  return sendRequest(platform, async () => {
+  return sendWithToken(platform, async () => {
     await runTransaction(
       platform.firebase.db,
       async transaction => write(transaction),

@@ -1,30 +1,22 @@
 import {onlineManager} from '@tanstack/react-query';
-import {
-  isNetworkRefusal,
-  isTransientRefusal,
-  type Refusal,
-} from '../../../domain/refusal';
 import {toRefusal} from '../core/errors';
-import {getBackoffMs} from '../core/listener';
 import type {
   OutboxContext,
   OutboxEntry,
   OutboxOperation,
   OutboxState,
 } from './outboxTypes';
-import {getUserKeyPrefix, readByPrefix} from './storage';
-
-/** After this many server failures an entry counts as refused, so that later ones are sent. */
-const MAX_SERVER_FAILURES = 3;
+import {RecordStore} from './recordStore';
+import {RetryPolicy} from './retryPolicy';
+import {getUserKeyPrefix} from './storage';
 
 /** Saves one user's writes on the device and sends them in order, one at a time. */
 export class Outbox {
-  private readonly keyPrefix: string;
+  private readonly store: RecordStore<OutboxEntry>;
+  private readonly retryPolicy = new RetryPolicy();
   private readonly listeners = new Set<() => void>();
   private state: OutboxState = {entries: [], active: null};
   private lastSequence = 0;
-  private retryCount = 0;
-  private serverFailureCount = 0;
   private isStarted = false;
   private isFlushing = false;
   private retryTimer: ReturnType<typeof setTimeout> | null = null;
@@ -34,7 +26,10 @@ export class Outbox {
     private readonly context: OutboxContext,
     private readonly operations: OutboxOperation<unknown>[],
   ) {
-    this.keyPrefix = `${getUserKeyPrefix(context.userId)}outbox/v1/`;
+    this.store = new RecordStore(
+      context.platform,
+      `${getUserKeyPrefix(context.userId)}outbox/v1/`,
+    );
   }
 
   getState = (): OutboxState => this.state;
@@ -45,14 +40,15 @@ export class Outbox {
   };
 
   async restore(): Promise<void> {
-    const {storage} = this.context.platform;
-    const values = await readByPrefix(storage, this.keyPrefix);
-    this.setEntries(values.map(([, text]) => JSON.parse(text) as OutboxEntry));
-    this.lastSequence = this.state.entries.at(-1)?.sequence ?? 0;
+    const entries = (await this.store.readRecords())
+      .map(({value}) => value)
+      .sort((first, second) => first.sequence - second.sequence);
+    this.lastSequence = entries.at(-1)?.sequence ?? 0;
+    this.setState({entries});
   }
 
-  /** Starts sending, and returns a function that stops. */
-  start(): () => void {
+  /** Starts sending. Returns a function that stops permanently, and resolves after the last write to storage. */
+  start(): () => Promise<void> {
     this.isStarted = true;
     this.requestFlush();
     const unsubscribe = onlineManager.subscribe(isOnline => {
@@ -65,6 +61,7 @@ export class Outbox {
       this.abortController?.abort();
       this.cancelRetry();
       unsubscribe();
+      return this.store.close();
     };
   }
 
@@ -83,7 +80,7 @@ export class Outbox {
       refusal: null,
     };
     await this.writeEntry(entry);
-    this.setEntries([...this.state.entries, entry]);
+    this.setState({entries: [...this.state.entries, entry]});
     this.requestFlush();
     return sequence;
   }
@@ -111,75 +108,72 @@ export class Outbox {
   private requestFlush(): void {
     if (!this.isFlushing) {
       this.cancelRetry();
-      this.flush().catch(this.context.platform.crashReporter.reportError);
+      void this.flush();
     }
   }
 
   private async flush(): Promise<void> {
+    const {reportError} = this.context.platform.crashReporter;
     this.isFlushing = true;
-    try {
-      while (this.isStarted && this.retryTimer === null) {
-        const entry = this.state.entries.find(({refusal}) => refusal === null);
-        if (!entry) {
-          return;
-        }
-        await this.sendEntry(entry);
+    while (this.isStarted && this.retryTimer === null) {
+      const entry = this.state.entries.find(({refusal}) => refusal === null);
+      if (!entry) {
+        break;
       }
-    } finally {
-      this.isFlushing = false;
+      // Memory changes before storage, so the loop advances after a storage error.
+      await this.sendEntry(entry).catch(reportError);
     }
+    this.isFlushing = false;
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {
-    const {sequence} = entry;
     this.abortController = new AbortController();
     const {signal} = this.abortController;
+    const [result] = await Promise.allSettled([
+      this.runOperation(entry, signal),
+    ]);
+    this.setState({active: null});
+    if (signal.aborted) {
+      return;
+    }
+    await (result.status === 'fulfilled'
+      ? this.removeEntry(entry.sequence)
+      : this.handleFailure(entry, result.reason));
+  }
+
+  private async runOperation(
+    {sequence, kind, payload}: OutboxEntry,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const operation = this.findOperation(kind);
+    if (!operation) {
+      throw new Error(`No outbox operation for kind "${kind}"`);
+    }
     const reportProgress = (progress: number): void =>
       this.setState({active: {sequence, progress}});
-    const savePayload = (payload: unknown): Promise<void> =>
-      this.updateEntry(sequence, {payload});
-    reportProgress(0);
-    try {
-      await this.getOperation(entry).send(
-        {...this.context, signal, savePayload, reportProgress},
-        entry.payload,
-      );
-      this.resetFailureCounts();
-      await this.removeEntry(sequence);
-    } catch (error) {
+    const savePayload = async (newPayload: unknown): Promise<void> => {
       if (!signal.aborted) {
-        await this.handleFailure(
-          sequence,
-          toRefusal(this.context.platform, error),
-        );
+        await this.updateEntry(sequence, {payload: newPayload});
       }
-    } finally {
-      this.setState({active: null});
-    }
+    };
+    reportProgress(0);
+    await operation.send(
+      {...this.context, signal, savePayload, reportProgress},
+      payload,
+    );
   }
 
   private async handleFailure(
-    sequence: number,
-    refusal: Refusal,
+    entry: OutboxEntry,
+    error: unknown,
   ): Promise<void> {
-    if (isNetworkRefusal(refusal) || refusal.code === 'unauthenticated') {
-      return this.scheduleRetry();
+    const refusal = toRefusal(this.context.platform, error);
+    const delayMs = this.retryPolicy.recordFailure(entry, refusal);
+    if (delayMs === null) {
+      await this.updateEntry(entry.sequence, {refusal: refusal.toData()});
+    } else {
+      this.retryTimer = setTimeout(() => this.requestFlush(), delayMs);
     }
-    this.serverFailureCount += 1;
-    if (
-      isTransientRefusal(refusal) &&
-      this.serverFailureCount < MAX_SERVER_FAILURES
-    ) {
-      return this.scheduleRetry();
-    }
-    this.resetFailureCounts();
-    await this.updateEntry(sequence, {refusal: refusal.toData()});
-  }
-
-  private scheduleRetry(): void {
-    const delayMs = getBackoffMs(this.retryCount);
-    this.retryCount += 1;
-    this.retryTimer = setTimeout(() => this.requestFlush(), delayMs);
   }
 
   private cancelRetry(): void {
@@ -189,19 +183,8 @@ export class Outbox {
     }
   }
 
-  private resetFailureCounts(): void {
-    this.retryCount = 0;
-    this.serverFailureCount = 0;
-  }
-
-  private getOperation({kind}: OutboxEntry): OutboxOperation<unknown> {
-    const operation = this.operations.find(
-      candidate => candidate.kind === kind,
-    );
-    if (!operation) {
-      throw new Error(`No outbox operation for kind "${kind}"`);
-    }
-    return operation;
+  private findOperation(kind: string): OutboxOperation<unknown> | undefined {
+    return this.operations.find(operation => operation.kind === kind);
   }
 
   private findEntry(sequence: number): OutboxEntry | undefined {
@@ -209,9 +192,8 @@ export class Outbox {
   }
 
   private writeEntry(entry: OutboxEntry): Promise<void> {
-    const {storage} = this.context.platform;
-    return storage.setItem(
-      this.keyPrefix + entry.sequence,
+    return this.store.writeRecord(
+      String(entry.sequence),
       JSON.stringify(entry),
     );
   }
@@ -223,9 +205,11 @@ export class Outbox {
     const current = this.findEntry(sequence);
     if (current) {
       const updated = {...current, ...changes};
-      this.setEntries(
-        this.state.entries.map(entry => (entry === current ? updated : entry)),
-      );
+      this.setState({
+        entries: this.state.entries.map(entry =>
+          entry === current ? updated : entry,
+        ),
+      });
       await this.writeEntry(updated);
     }
   }
@@ -233,18 +217,15 @@ export class Outbox {
   private async removeEntry(sequence: number): Promise<void> {
     const current = this.findEntry(sequence);
     if (current) {
-      this.setEntries(this.state.entries.filter(entry => entry !== current));
-      await this.context.platform.storage.removeItem(this.keyPrefix + sequence);
-      await this.getOperation(current).releaseFiles?.(
+      this.setState({
+        entries: this.state.entries.filter(entry => entry !== current),
+      });
+      await this.store.removeRecords([String(sequence)]);
+      await this.findOperation(current.kind)?.releaseFiles?.(
         this.context,
         current.payload,
       );
     }
-  }
-
-  private setEntries(entries: OutboxEntry[]): void {
-    entries.sort((first, second) => first.sequence - second.sequence);
-    this.setState({entries});
   }
 
   private setState(changes: Partial<OutboxState>): void {

@@ -22,7 +22,7 @@ export interface OutboxContext {
 export interface SendContext<Payload> extends OutboxContext {
   /** Aborted when the user discards the entry or the outbox stops. */
   signal: AbortSignal;
-  /** Saves an intermediate result, such as an uploaded file's URL. */
+  /** Saves an intermediate result, such as an uploaded file's URL. Does nothing once `signal` is aborted. */
   savePayload(payload: Payload): Promise<void>;
   reportProgress(fraction: number): void;
 }

@@ -15,7 +15,11 @@ export function dropRefusedData(
   queryKey: QueryKey,
   refusal: Refusal,
 ): void {
-  if (!isTransientRefusal(refusal) && refusal.code !== 'unauthenticated') {
+  if (
+    !isTransientRefusal(refusal) &&
+    refusal.code !== 'unauthenticated' &&
+    refusal.code !== 'rateLimited'
+  ) {
     queryCache.find({queryKey})?.setState({data: undefined});
   }
 }
