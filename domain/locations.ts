@@ -14,3 +14,9 @@ export function getDistricts(city: string): string[] {
 export const citySchema = z
   .string()
   .refine(city => districtsByCity.has(city), toIssueMessage('cityRequired'));
+
+const DISTRICT_NAMES = new Set([...districtsByCity.values()].flat());
+
+export const districtSchema = z
+  .string()
+  .refine(name => DISTRICT_NAMES.has(name), toIssueMessage('districtRequired'));

@@ -14,11 +14,15 @@ const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000b-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+// A surrogate pair, or a lone surrogate, which has no UTF-8 form.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
 /** Normalises typed or pasted text and keeps its line breaks. */
 export function cleanText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(SURROGATES, match => (match.length === 2 ? match : ''))
     .normalize('NFC')
     .trim();
 }

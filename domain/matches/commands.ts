@@ -2,7 +2,7 @@ import {z} from 'zod/v3';
 import {PLAYER_ROLES} from '../accounts/types';
 import {declareResult, type CommandContracts, type Page} from '../command';
 import {MAX_NAME_LENGTH} from '../limits';
-import {citySchema} from '../locations';
+import {citySchema, districtSchema} from '../locations';
 import {cursorSchema, dateSchema, emptySchema, idSchema} from '../schemas';
 import {MAX_DISTRICTS} from './alerts';
 import {matchDetailsSchema} from './details';
@@ -14,7 +14,6 @@ const playerAction = {...playerAccess, result: declareResult()};
 const matchSchema = z.object({matchId: idSchema}).strict();
 const responseSchema = matchSchema.extend({playerId: idSchema});
 const matchWithDetailsSchema = matchDetailsSchema.extend({matchId: idSchema});
-const districtSchema = matchDetailsSchema.shape.district;
 
 const filterSchema = z
   .object({

@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 import {MAX_NOTE_LENGTH} from '../limits';
-import {citySchema, getDistricts} from '../locations';
+import {citySchema, districtSchema, getDistricts} from '../locations';
 import {createPublicTextSchema, nameSchema, noteSchema} from '../publicText';
 import {Refusal} from '../refusal';
 import {addDays, toTurkeyDate} from '../time';
@@ -36,7 +36,7 @@ export const matchDetailsSchema = z
       toIssueMessage('dateInvalid'),
     ),
     city: citySchema,
-    district: z.string().min(1, toIssueMessage('districtRequired')).max(40),
+    district: districtSchema,
     neighbourhood: nameSchema,
     missingCount: createIntegerSchema(
       1,

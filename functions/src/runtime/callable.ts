@@ -1,4 +1,11 @@
-import {HttpsError, type CallableRequest} from 'firebase-functions/https';
+import {
+  HttpsError,
+  onCall,
+  onRequest,
+  type CallableRequest,
+  type HttpsFunction,
+  type HttpsOptions,
+} from 'firebase-functions/https';
 import {isTransientRefusal, Refusal} from '../../../domain/refusal';
 import {getVerifiedUserId} from '../accounts/tokens';
 import {createContext, type ServerDependencies} from '../core/context';
@@ -7,6 +14,7 @@ import {getIpAddress} from '../core/ipAddress';
 import {routeCommand} from './commandRouter';
 
 const MAX_REQUEST_BYTES = 32 * 1024;
+const MAX_NESTING_DEPTH = 10;
 
 /** The app calls `api` at its own URL, behind Google's front end alone. */
 const TRUSTED_PROXY_COUNT = 1;
@@ -33,4 +41,31 @@ export async function handleCallable(
       refusal.toData(),
     );
   }
+}
+
+function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    (maxDepth === 0 ||
+      Object.values(value).some(child => exceedsDepth(child, maxDepth - 1)))
+  );
+}
+
+/** Declares `api`, an HTTP function that speaks the callable protocol. */
+export function createApiFunction(
+  options: HttpsOptions,
+  getDependencies: () => ServerDependencies,
+): HttpsFunction {
+  const callable = onCall(request =>
+    handleCallable(getDependencies(), request),
+  );
+  return onRequest(options, (request, response) => {
+    // onCall decodes recursively before its handler runs, so deep nesting would
+    // overflow the stack. The router refuses the null that replaces it.
+    if (exceedsDepth(request.body, MAX_NESTING_DEPTH)) {
+      request.body = {data: null};
+    }
+    return callable(request, response);
+  });
 }
