@@ -37,11 +37,11 @@ const OWNERSHIP_WORD =
 const INVITATION_WORD =
   /^(?:ekle\w*|bul|yaz|yazin|yazsana|arat\w*|ulas\w*|takip|add|follow|find|search|dm|hmu)$/;
 const CONNECTING_WORD =
-  /^(?:kullanici|benim|beni|bana|ben|et|su|bu|[dt][ae]n?|ordan|oradan|diye|olarak|is|its|im|me|on|at|as|its|user)$/;
+  /^(?:kullanici|benim|beni|bana|ben|et|su|bu|[dt][ae]n?|ordan|oradan|diye|olarak|is|its|im|me|on|at|as|user)$/;
 
 /** Says something about an account instead of naming it: a state, a time, a form of address or an inflected word. */
 const ORDINARY_WORD =
-  /^(?:kapali|gizli|bozuk|dolu|aktif|degil|zaten|artik|simdi|sonra|yarin|aksam\w*|bugun|lutfen|kanka\w*|kardes\w*|hocam|olmaz|yasak|falan|filan|private|public|broken|later|tonight|tomorrow|today|please|instead|again|empty|about|really|always|never)$|(?:yor?|yor?(?:um|uz|sun|lar)|[dt][iu][mk]?|m[iu]s|m[ae]z|[ae]c[ae]k|[ae]l[iu]m|[iu]r[iu][mz]|s[ae]n|[iu]nd[ae]n?|ed|ing|ly)$/;
+  /^(?:kapali|gizli|bozuk|dolu|aktif|degil|zaten|artik|simdi|sonra|yarin|aksam\w*|bugun|lutfen|kanka\w*|kardes\w*|hocam|tamam|hayir|olmaz|yasak|falan|filan|private|public|broken|later|tonight|tomorrow|today|please|instead|again|empty|about|really|always|never)$|(?:yor?|yor?(?:um|uz|sun|lar)|[dt][iu][mk]?|m[iu]s|m[ae]z|[ae]c[ae]k|[ae]l[iu]m|[iu]r[iu][mz]|s[ae]n|[iu]nd[ae]n?|ed|ing|ly)$/;
 
 function listWords(normalized: NormalizedText): Word[] {
   return findRanges(normalized.text, WORD).map((word, index, words) => {

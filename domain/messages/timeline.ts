@@ -67,20 +67,16 @@ export function buildTimeline(
     })),
   ].sort((first, second) => first.timestamp - second.timestamp);
 
-  const items: TimelineItem[] = [];
-  let currentDate = '';
-  for (const event of events) {
-    const date = toTurkeyDate(event.timestamp);
-    if (date !== currentDate) {
-      // The key follows the event: a list that anchors on a separator would jump when older messages move it.
-      items.push({
-        kind: 'day',
-        key: `day/${event.key}`,
-        timestamp: event.timestamp,
-      });
-      currentDate = date;
-    }
-    items.push(event);
-  }
-  return items;
+  return events.flatMap((event, index): TimelineItem[] => {
+    const {timestamp} = event;
+    const date = toTurkeyDate(timestamp);
+    const previous = events[index - 1];
+    // The list anchors on its first row, so that row must not move when older messages load.
+    const startsDay = previous
+      ? toTurkeyDate(previous.timestamp) !== date
+      : !hasOlderMessages(messages);
+    return startsDay
+      ? [{kind: 'day', key: `day/${date}`, timestamp}, event]
+      : [event];
+  });
 }

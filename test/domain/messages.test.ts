@@ -108,8 +108,8 @@ describe('buildTimeline', () => {
     ]);
   });
 
-  it('leaves out a join that precedes the loaded messages', () => {
-    assert.deepEqual(listKinds(messages.slice(1)), ['day', 'message']);
+  it('starts with a message while older ones remain to be loaded', () => {
+    assert.deepEqual(listKinds(messages.slice(1)), ['message']);
   });
 });
 

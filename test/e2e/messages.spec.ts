@@ -162,8 +162,12 @@ test('a match chat loses no message across paging, a lost connection and a refus
     await expect(phone.getText('Mesaj 56')).toBeInViewport();
   });
 
-  await test.step('scrolling up loads the older messages without a gap', async () => {
+  await test.step('scrolling up loads the older messages without a gap or a jump', async () => {
     await phone.getText('Mesaj 55').hover();
+    await phone.page.mouse.wheel(0, -4000);
+    await expect(phone.getButton('Earlier messages')).toBeHidden();
+    await expect(phone.getText('Mesaj 6')).toBeInViewport();
+    await expect(phone.getText('Mesaj 1')).not.toBeInViewport();
     await expect(async () => {
       await phone.page.mouse.wheel(0, -4000);
       await expect(phone.getText('You joined the squad')).toBeInViewport({
@@ -204,9 +208,15 @@ test('a match chat loses no message across paging, a lost connection and a refus
     await expect(phone.getByRole('img', 'Sent')).toHaveCount(2);
   });
 
-  await test.step('removal from the match closes the open chat', async () => {
+  await test.step('removal from the match closes the chat and keeps an unsent text', async () => {
+    await phone.goOffline();
+    await sendFromInput(phone, 'Kapıdayım');
     await organiser.call('declineResponse', {matchId, playerId: player.id});
-    await expect(phone.getText("This chat isn't available.")).toBeVisible();
+    await phone.goOnline();
+    await expect(
+      phone.getByRole('heading', "This chat isn't available."),
+    ).toBeVisible();
+    await expect(phone.getText('Kapıdayım')).toBeVisible();
   });
 });
 

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConversationContent from '../../../components/tabs/messages/ConversationContent';
 import ConversationHeader from '../../../components/tabs/messages/ConversationHeader';
+import UnsentMessages from '../../../components/tabs/messages/UnsentMessages';
 import Header from '../../../components/ui/Header';
 import ResourceView from '../../../components/ui/ResourceView';
 import Screen from '../../../components/ui/Screen';
@@ -31,6 +32,7 @@ export default function ConversationScreen({
       <ResourceView state={state}>
         {chat => <ConversationContent chat={chat} history={history} />}
       </ResourceView>
+      {!state.data && <UnsentMessages conversationId={conversationId} />}
     </Screen>
   );
 }
