@@ -3,7 +3,7 @@ import {
   onDocumentCreated,
   onDocumentWritten,
 } from 'firebase-functions/firestore';
-import {onCall, onRequest} from 'firebase-functions/https';
+import {onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {REGION} from '../../domain/deployment';
 import {
@@ -12,7 +12,7 @@ import {
   type ServerDependencies,
 } from './core/context';
 import {runJob} from './core/jobs';
-import {handleCallable} from './runtime/callable';
+import {createApiFunction} from './runtime/callable';
 import {jobDefinitions, runSweep} from './runtime/sweep';
 import {runTriggers, TRIGGER_COLLECTIONS} from './runtime/triggers';
 import {createWebApp} from './runtime/webApp';
@@ -52,7 +52,7 @@ export function createFunctions(
     );
 
   return {
-    api: onCall(options, request => handleCallable(getDependencies(), request)),
+    api: createApiFunction(options, getDependencies),
     // An upload is held in memory several times over while it is checked and rewritten.
     web: onRequest(
       {...options, memory: '2GiB', concurrency: 8, timeoutSeconds: 120},
