@@ -77,7 +77,7 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
 
   await test.step('the keeper answers from the alert', async () => {
     await keeper.selectTab('Feed');
-    await keeper.pressButton(/^Notices/);
+    await keeper.pressButton(/^Notifications/);
     await keeper.pressButton(/Beşirli/);
     await keeper.pressButton("I'll go in goal");
     await expect(organiser.getText('Will go in goal')).toBeVisible();
