@@ -24,6 +24,7 @@ export async function readRules(): Promise<string> {
 }
 
 async function buildFunctions(
+  entryPath: string,
   outputDirectory: string,
   isWatching: boolean,
 ): Promise<void> {
@@ -32,7 +33,7 @@ async function buildFunctions(
     dependencies: {'firebase-admin': '*', 'firebase-functions': '*'},
   });
   const builder = await esbuild.context({
-    entryPoints: ['dev/functions/index.ts'],
+    entryPoints: [entryPath],
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',
@@ -49,6 +50,7 @@ async function buildFunctions(
 export async function writeEmulatorProject(
   {ports}: Stack,
   isWatching: boolean,
+  functionsEntryPath: string = 'dev/functions/index.ts',
 ): Promise<string> {
   const directory = path.resolve('build/emulators', String(ports.app));
   const toAddress = (port: number): object => ({host: HOST, port});
@@ -76,6 +78,10 @@ export async function writeEmulatorProject(
     usage: false,
   });
   await writeFile(path.join(directory, 'firestore.rules'), await readRules());
-  await buildFunctions(path.join(directory, 'functions'), isWatching);
+  await buildFunctions(
+    functionsEntryPath,
+    path.join(directory, 'functions'),
+    isWatching,
+  );
   return directory;
 }

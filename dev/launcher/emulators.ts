@@ -18,6 +18,7 @@ export interface EmulatorOptions {
   hasFunctions: boolean;
   /** Imports and exports the data, and rebuilds the functions when their source changes. */
   isPersistent: boolean;
+  functionsEntryPath?: string;
 }
 
 async function waitUntilOk(url: string, logPath: string): Promise<void> {
@@ -46,9 +47,13 @@ function getPersistenceArguments({dataDirectory}: Stack): string[] {
 /** Starts the emulators, and resolves when each of them answers. */
 export async function startEmulators(
   stack: Stack,
-  {hasFunctions, isPersistent}: EmulatorOptions,
+  {hasFunctions, isPersistent, functionsEntryPath}: EmulatorOptions,
 ): Promise<void> {
-  const directory = await writeEmulatorProject(stack, isPersistent);
+  const directory = await writeEmulatorProject(
+    stack,
+    isPersistent,
+    functionsEntryPath,
+  );
   const logPath = path.relative('.', path.join(directory, 'emulators.log'));
   const logFile = openSync(logPath, 'w');
   // The CLI finds its hub through a temporary file, which two stacks must not share.

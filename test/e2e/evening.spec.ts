@@ -1,6 +1,6 @@
 import {DAY_MS, HOUR_MS, MINUTE_MS, toTurkeyDate} from '../../domain/time';
 import {
-  markPlayedMatches,
+  markMatchPlayed,
   sendReminders,
 } from '../../functions/src/matches/sweepTasks';
 import {PITCH_ADDRESS, playMatch} from '../support/matches';
@@ -111,6 +111,7 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
       await secondReserve.pressButton(/Beşirli/);
       await secondReserve.pressButton('Join as a reserve');
       await expect(secondReserve.getText("You're a reserve")).toBeVisible();
+      await secondReserve.pressButton('Back');
       return phone;
     });
 
@@ -131,7 +132,6 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
   });
 
   await test.step('the reserves are notified, and one tap fills the slot', async () => {
-    await secondReserve.pressButton('Back');
     await expect(secondReserve.getByRole('tab', 'Matches 1')).toBeVisible();
     await organiser.pressButton('Approve: Kaan Erdoğdu');
     await expect(reserve.getText(PITCH_ADDRESS)).toBeVisible();
@@ -147,7 +147,7 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
 
   await test.step('after the match the organiser endorses the keeper', async () => {
     await matchRef.update({startsAt: Date.now() - 4 * HOUR_MS});
-    await markPlayedMatches(server.createContext());
+    await markMatchPlayed(server.createContext(), match.id);
     await expect(organiser.getButton('Endorse')).toHaveCount(2);
     await organiser.auditScreen('match-played');
     await organiser

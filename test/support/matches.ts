@@ -1,6 +1,6 @@
 import {generateId} from '../../dev/server/localServer';
 import {addDays, DAY_MS, toTimestamp, toTurkeyDate} from '../../domain/time';
-import {markPlayedMatches} from '../../functions/src/matches/sweepTasks';
+import {markMatchPlayed} from '../../functions/src/matches/sweepTasks';
 
 export const PITCH_ADDRESS = 'Yıldıztepe Halı Saha, Çınarlı Sk. 14';
 
@@ -49,6 +49,6 @@ export async function playMatch(server, organiser, players, overrides = {}) {
     ...overrides,
   });
   server.advanceTime(2 * DAY_MS);
-  await markPlayedMatches(server.createContext());
+  await markMatchPlayed(server.createContext(), input.matchId);
   return input;
 }

@@ -15,7 +15,10 @@ import {
   readApprovedPlayerIds,
 } from './store';
 
-function markMatchPlayed(context: Context, matchId: string): Promise<void> {
+export function markMatchPlayed(
+  context: Context,
+  matchId: string,
+): Promise<void> {
   const {db} = context;
   return db.runTransaction(async transaction => {
     const match = await readDocument(transaction, getMatchRef(db, matchId));
