@@ -33,9 +33,9 @@ export default {
     total_one: '{{count}} application',
     total_other: '{{count}} applications',
     submitted: '{{count}} new',
-    shortlisted: '{{count}} shortlisted',
-    offered: '{{count}} offered',
-    accepted: '{{count}} accepted',
+    shortlisted: '{{count}}\u00a0shortlisted',
+    offered: '{{count}}\u00a0offered',
+    accepted: '{{count}}\u00a0accepted',
   },
   close: {
     action: 'Close announcement',

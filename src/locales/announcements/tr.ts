@@ -32,9 +32,9 @@ export default {
     total_one: '{{count}} başvuru',
     total_other: '{{count}} başvuru',
     submitted: '{{count}} yeni',
-    shortlisted: '{{count}} kısa listede',
-    offered: '{{count}} teklif',
-    accepted: '{{count}} kabul',
+    shortlisted: '{{count}}\u00a0kısa\u00a0listede',
+    offered: '{{count}}\u00a0teklif',
+    accepted: '{{count}}\u00a0kabul',
   },
   close: {
     action: 'İlanı kapat',

@@ -13,6 +13,7 @@ import {
   createClub,
   postAnnouncement,
 } from '../../support/clubs';
+import {countOutcomes} from '../../support/outcomes';
 import {createSdkClient} from '../../support/sdkClient';
 import {createTestServer} from '../../support/testServer';
 
@@ -359,30 +360,52 @@ describe('simultaneous commands', () => {
     return counts;
   }
 
-  it('leave no open application when a player applies while the announcement closes', async () => {
+  it('leave no open application when 8 players apply while the announcement closes', async testContext => {
     const announcementId = await postAnnouncement(club, {city: 'Artvin'});
-    await assertSerialResult(
-      announcementId,
-      [
-        playerClient.call('applyToAnnouncement', {announcementId}),
-        clubClient.call('closeAnnouncement', {announcementId}),
-      ],
-      {'success success': {rejected: 1}, 'announcementClosed success': {}},
+    const clients = await Promise.all(
+      Array.from({length: 8}, async () => {
+        const {id} = await sharedServer.createUser({city: 'Artvin'});
+        return createSdkClient(sharedServer, id);
+      }),
+    );
+    testContext.after(() => Promise.all(clients.map(client => client.close())));
+    const sendApplication = client =>
+      client.call('applyToAnnouncement', {announcementId});
+
+    const earlyApplications = clients.slice(0, 2).map(sendApplication);
+    const closing = clubClient.call('closeAnnouncement', {announcementId});
+    const lateApplications = clients.slice(2).map(sendApplication);
+    const [{success = 0, announcementClosed = 0}] = await Promise.all([
+      countOutcomes([...earlyApplications, ...lateApplications]),
+      closing,
+    ]);
+
+    assert.equal(success + announcementClosed, 8);
+    assert.deepEqual(
+      {rejected: 0, ...(await countApplications(sharedServer, announcementId))},
+      {rejected: success},
     );
   });
 
-  it('let exactly one of a withdrawal and an offer succeed', async () => {
-    const {announcementId, applicationId} = await prepareApplication([]);
-    await assertSerialResult(
-      announcementId,
-      [
-        playerClient.call('withdrawApplication', {applicationId}),
-        clubClient.call('makeOffer', {applicationId}),
-      ],
-      {
-        'success applicationWithdrawn': {withdrawn: 1},
-        'applicationAlreadyOffered success': {offered: 1},
-      },
+  it('let exactly one of a withdrawal and an offer succeed, in each of 5 races', async () => {
+    const applications = [];
+    while (applications.length < 5) {
+      applications.push(await prepareApplication([]));
+    }
+    await Promise.all(
+      applications.map(({announcementId, applicationId}) =>
+        assertSerialResult(
+          announcementId,
+          [
+            playerClient.call('withdrawApplication', {applicationId}),
+            clubClient.call('makeOffer', {applicationId}),
+          ],
+          {
+            'success applicationWithdrawn': {withdrawn: 1},
+            'applicationAlreadyOffered success': {offered: 1},
+          },
+        ),
+      ),
     );
   });
 

@@ -6,8 +6,9 @@ import type {
   Application,
   ApplicationState,
 } from '../../../../domain/announcements/types';
+import {toTurkeyDate} from '../../../../domain/time';
 import {spacing} from '../../../styles/tokens';
-import {formatDay} from '../../../utils/formatTime';
+import {formatDate, getRelativeDayName} from '../../../utils/formatTime';
 import type {TickState} from '../../ui/Tick';
 import Timeline, {type TimelineStep} from '../../ui/Timeline';
 
@@ -29,6 +30,10 @@ const REMAINING_STEP_KEYS = {
   withdrawn: [],
 } as const;
 
+function formatEventDate(date: string): string {
+  return getRelativeDayName(date, Date.now()) ?? formatDate(date, 'D MMM');
+}
+
 export default function ApplicationTimeline({
   application,
 }: {
@@ -38,7 +43,7 @@ export default function ApplicationTimeline({
   const pastSteps = getHistory(application).map(
     ({event, timestamp}): TimelineStep => ({
       title: t(`announcements.events.${event}`),
-      time: formatDay(timestamp, Date.now()),
+      time: formatEventDate(toTurkeyDate(timestamp)),
       state:
         event === application.lastEvent
           ? LAST_TICK_BY_STATE[application.state]
