@@ -1,4 +1,8 @@
 import {MAX_NOTE_LENGTH} from '../limits';
+import {
+  parseDirectPartnerId,
+  parseMessageTargetId,
+} from '../messages/conversation';
 import {createPublicTextSchema} from '../publicText';
 import {HOUR_MS} from '../time';
 import {toTargetKey} from './reports';
@@ -19,6 +23,28 @@ export const decisionReasonSchema = createPublicTextSchema({
   isMultiline: true,
 });
 
+function listPartyIds(
+  {targetType, targetId, copyAuthorIds}: Report,
+  authorId: string,
+): string[] {
+  if (targetType !== 'message') {
+    return [authorId];
+  }
+  const partnerId = parseDirectPartnerId(
+    parseMessageTargetId(targetId).conversationId,
+    authorId,
+  );
+  return partnerId ? [authorId, partnerId] : copyAuthorIds;
+}
+
+/** A party has a conflict of interest, and could identify a reporter from a note. */
+export function canReviewCase(
+  moderatorId: string,
+  {partyIds}: ReportCase,
+): boolean {
+  return !partyIds.includes(moderatorId);
+}
+
 export function buildCase(firstReport: Report, authorId: string): ReportCase {
   const {id, targetType, targetId, reason, createdAt, dueAt} = firstReport;
   return {
@@ -27,6 +53,7 @@ export function buildCase(firstReport: Report, authorId: string): ReportCase {
     targetId,
     targetKey: toTargetKey(firstReport),
     authorId,
+    partyIds: listPartyIds(firstReport, authorId),
     state: 'open',
     reasons: [reason],
     reportCount: 1,

@@ -77,6 +77,8 @@ export interface ReportCase extends ReportTarget {
   id: string;
   targetKey: string;
   authorId: string;
+  /** The author and, for a message, the others in that exchange. */
+  partyIds: string[];
   state: ReportState;
   reasons: ReportReason[];
   reportCount: number;

@@ -5,6 +5,7 @@ import {REPORTED_TEXT, submitReport} from '../support/moderation';
 import {waitUntil} from '../support/outcomes';
 import {expect, test} from './fixtures';
 
+const NOTE = 'She also calls from 0532 123 45 67';
 const HIDING_REASON = "We don't allow insults, threats or harassment.";
 const SUSPENSION_REASON = 'You insulted several players.';
 
@@ -37,13 +38,26 @@ test('a reported share is hidden, and its author is suspended and reinstated', a
   await test.step('report', async () => {
     await reporter.pressButton('Share options');
     await reporter.pressDialogButton('Report');
-    await reporter
-      .getField('Note (optional)')
-      .fill('She also calls from 0532 123 45 67');
+    await reporter.getField('Note (optional)').fill(NOTE);
     await reporter.pressButton('Send report');
     await expect(reporter.getText('Choose a reason.')).toBeVisible();
     await reporter.getByRole('radio', 'Insults or harassment').click();
     await reporter.auditScreen('report-sheet');
+  });
+
+  await test.step('the rate limit refuses and keeps the input', async () => {
+    const counterRef = server.db.doc(`rateCounters/${reporterUser.id}_reports`);
+    await counterRef.set({
+      subjectId: reporterUser.id,
+      count: 50,
+      expiresAt: Date.now() + HOUR_MS,
+    });
+    await reporter.pressButton('Send report');
+    await expect(
+      reporter.getText(/limit of 50 reports a day\. Try again: /),
+    ).toBeVisible();
+    await expect(reporter.getField('Note (optional)')).toHaveValue(NOTE);
+    await counterRef.delete();
     await reporter.pressButton('Send report');
     await expect(reporter.getText(/^Report received/)).toBeVisible();
   });

@@ -10,6 +10,8 @@ import {
   createNestedValue,
   MUTATORS,
 } from '../support/inputMutations';
+import {getTomorrow} from '../support/matches';
+import {postShare} from '../support/media';
 import {generateValidValues} from '../support/schemaSamples';
 import {createSdkClient} from '../support/sdkClient';
 import {createTestServer} from '../support/testServer';
@@ -106,6 +108,27 @@ describe('well-formed input with unknown ids', () => {
       assert.deepEqual(internalErrors, []);
     });
   }
+});
+
+describe('a lone surrogate, which Firestore rejects as invalid UTF-8,', () => {
+  it('is removed from stored text', async () => {
+    const {shareId} = await postShare(server, await server.createUser(), {
+      text: 'Gol\ud83d',
+    });
+    assert.equal((await server.readData(`shares/${shareId}`)).text, 'Gol');
+  });
+
+  it('is refused as a query filter', async () => {
+    const {call} = await server.createUser();
+    await assert.rejects(
+      call('listMatches', {
+        date: getTomorrow(server),
+        city: 'İstanbul',
+        districts: ['\ud83d'],
+      }),
+      isDeliberateRefusal,
+    );
+  });
 });
 
 describe('access', () => {

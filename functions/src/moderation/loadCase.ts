@@ -1,6 +1,6 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import type {Account} from '../../../domain/accounts/types';
-import type {CaseStatus} from '../../../domain/moderation/cases';
+import {canReviewCase, type CaseStatus} from '../../../domain/moderation/cases';
 import type {ReportCase} from '../../../domain/moderation/types';
 import {Refusal} from '../../../domain/refusal';
 import {getAccountRef} from '../accounts/store';
@@ -35,7 +35,7 @@ function getAuthorState(
   return author.suspension ? 'suspended' : 'unrestricted';
 }
 
-/** A case about the caller gets the same refusal as a missing one. */
+/** A case that the caller may not review gets the same refusal as a missing one. */
 export async function loadCase(
   context: CallerContext,
   transaction: Transaction,
@@ -46,7 +46,7 @@ export async function loadCase(
     transaction,
     getReportCases(db).doc(caseId),
   );
-  if (!reportCase || reportCase.authorId === callerId) {
+  if (!reportCase || !canReviewCase(callerId, reportCase)) {
     throw new Refusal('reportCaseNotAvailable');
   }
   const [storedTarget, author] = await Promise.all([

@@ -1,5 +1,6 @@
 import type {Firestore, Query} from 'firebase-admin/firestore';
 import type {CommandResult, ParsedInput} from '../../../domain/commands';
+import {canReviewCase} from '../../../domain/moderation/cases';
 import type {ReportCase} from '../../../domain/moderation/types';
 import type {QueueCounts} from '../../../domain/moderation/views';
 import {getVerificationRequests} from '../clubs/store';
@@ -10,8 +11,6 @@ import {getQueuedEndorsements} from '../endorsements/store';
 import {getReportCases, getReports} from './store';
 import {readConsoleProfiles, toReportView} from './views';
 
-// Cases about the caller are left to other moderators: a note could reveal the reporter.
-
 function queryOpenCases(db: Firestore): Query<ReportCase> {
   return getReportCases(db).where('state', '==', 'open');
 }
@@ -21,7 +20,9 @@ export async function listReportCases(
   {cursor}: ParsedInput<'listReportCases'>,
 ): Promise<CommandResult<'listReportCases'>> {
   const page = await readPage(queryOpenCases(db), {orderBy: 'dueAt', cursor});
-  const cases = page.items.filter(({authorId}) => authorId !== callerId);
+  const cases = page.items.filter(reportCase =>
+    canReviewCase(callerId, reportCase),
+  );
   const [firstReports, authors] = await Promise.all([
     readDocuments(
       db,
@@ -47,13 +48,13 @@ async function countDocuments<Data>(query: Query<Data>): Promise<number> {
   return snapshot.data().count;
 }
 
-async function countCasesOfOthers(
+async function countReviewableCases(
   query: Query<ReportCase>,
   callerId: string,
 ): Promise<number> {
   const [totalCount, ownCount] = await Promise.all([
     countDocuments(query),
-    countDocuments(query.where('authorId', '==', callerId)),
+    countDocuments(query.where('partyIds', 'array-contains', callerId)),
   ]);
   return totalCount - ownCount;
 }
@@ -65,8 +66,11 @@ export async function countModerationQueues({
 }: CallerContext): Promise<QueueCounts> {
   const [openCaseCount, overdueCaseCount, verificationCount, endorsementCount] =
     await Promise.all([
-      countCasesOfOthers(queryOpenCases(db), callerId),
-      countCasesOfOthers(queryOpenCases(db).where('dueAt', '<', now), callerId),
+      countReviewableCases(queryOpenCases(db), callerId),
+      countReviewableCases(
+        queryOpenCases(db).where('dueAt', '<', now),
+        callerId,
+      ),
       countDocuments(
         getVerificationRequests(db).where('state', '==', 'pending'),
       ),

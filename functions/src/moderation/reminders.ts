@@ -1,4 +1,5 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import {canReviewCase} from '../../../domain/moderation/cases';
 import type {ReportCase} from '../../../domain/moderation/types';
 import {HOUR_MS, toTurkeyTime} from '../../../domain/time';
 import type {LocalizedMail} from '../accounts/guardianMail';
@@ -55,8 +56,8 @@ export async function sendDeadlineReminders(context: Context): Promise<void> {
       .where('accountState', '==', 'active')
       .limit(MAX_RECIPIENTS),
   );
-  const hasReviewer = ({authorId}: ReportCase): boolean =>
-    moderators.some(({id}) => id !== authorId);
+  const hasReviewer = (reportCase: ReportCase): boolean =>
+    moderators.some(({id}) => canReviewCase(id, reportCase));
   if (!dueCases.some(hasReviewer)) {
     return;
   }
@@ -75,7 +76,9 @@ export async function sendDeadlineReminders(context: Context): Promise<void> {
       transaction.update(getReportCases(db).doc(id), {remindAt: null});
     }
     moderators.forEach(({id, email}, index) => {
-      const reviewableCases = cases.filter(({authorId}) => authorId !== id);
+      const reviewableCases = cases.filter(reportCase =>
+        canReviewCase(id, reportCase),
+      );
       if (reviewableCases.length > 0) {
         const content =
           createReminderMail(reviewableCases)[

@@ -85,7 +85,7 @@ export default {
   sources: {
     player: 'Bir oyuncu bildirdi',
     club: 'Bir kulüp bildirdi',
-    automatic: 'Otomatik bildirim',
+    automatic: 'Otomatik',
   },
   masks: {
     phone: 'telefon gizlendi',
@@ -103,7 +103,7 @@ export default {
     upcoming: 'Sıradakiler',
     order: 'En eski üstte',
     reportCount: '{{count}} şikâyet',
-    mixedAge: 'Yetişkin ile 18 yaş altı arasında',
+    mixedAge: 'Yetişkin ile 18 yaş altı',
     emptyTitle: 'Bekleyen şikâyet yok',
     emptyMessage:
       'Bir şikâyetin 24 saati dolmak üzereyse sana e-posta göndeririz.',

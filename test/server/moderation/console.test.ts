@@ -137,6 +137,29 @@ it('masks contact details in content, context and notes before they leave the se
   );
 });
 
+it("leaves a minor's flagged message to a moderator for other moderators to review", async testContext => {
+  const server = createTestServer(testContext);
+  const [recipient, colleague, minor] = await Promise.all([
+    createModerator(server),
+    createModerator(server),
+    server.createUser({age: 16}),
+  ]);
+  await createMutualFollow(server, recipient, minor);
+  await sendText(
+    minor,
+    await openDirectChat(minor, recipient),
+    '0532 123 45 67',
+  );
+
+  const {items} = await colleague.call('listReportCases', {});
+
+  assert.deepEqual((await recipient.call('listReportCases', {})).items, []);
+  await assert.rejects(
+    decideCase(recipient, items[0].reportCase.id, 'dismiss'),
+    {code: 'reportCaseNotAvailable'},
+  );
+});
+
 describe('past decisions', () => {
   const server = createTestServer();
   let moderator, hidden, suspended;

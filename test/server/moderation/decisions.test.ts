@@ -167,6 +167,20 @@ describe('decideReportCase', () => {
     });
   }
 
+  it('settles more reports than one page of the job holds', async () => {
+    const {target, caseId} = await createReportedTarget(server, 'profile');
+    const [report] = await readReports(server, target);
+    const batch = server.db.batch();
+    for (const id of Array.from({length: 50}, generateId)) {
+      batch.set(server.db.doc(`reports/${id}`), {...report, id});
+    }
+    await batch.commit();
+    await decideCase(moderator, caseId, 'hide');
+    await runDueJobs(server.createContext());
+    const reports = await readReports(server, target);
+    assert.equal(reports.filter(({state}) => state === 'actioned').length, 51);
+  });
+
   it('suspends an account with the reason and closes its profile', async () => {
     const {author, reporter, path, caseId} = await createReportedTarget(
       server,

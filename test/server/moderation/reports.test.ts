@@ -59,6 +59,16 @@ describe("a report's copy", () => {
     );
   });
 
+  it("holds the club names of a profile's career", async () => {
+    const author = await server.createUser();
+    await server.db
+      .doc(`profiles/${author.id}/career/0`)
+      .set({clubName: 'Sahte SK'});
+    const {target} = await createReportedTarget(server, 'profile', {author});
+    const [{content}] = await readReports(server, target);
+    assert.match(content.text, /\nSahte SK$/);
+  });
+
   it('omits the pitch address of a match', async () => {
     const {target} = await createReportedTarget(server, 'match');
     assert.ok(
