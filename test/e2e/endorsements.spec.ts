@@ -12,6 +12,13 @@ import {expect, test} from './fixtures';
 
 const VENUE = {city: 'Düzce', district: 'Akçakoca'};
 
+async function openProfileAs(openPhone, viewer, player) {
+  const phone = await openPhone(undefined, {path: `/p/${player.id}`});
+  await phone.pressButton('Sign in or join');
+  await phone.signIn(viewer.email);
+  return phone;
+}
+
 test('check 7: an endorsement of a teammate is limited to 3 attributes and weighs 2.0', async ({
   server,
   openPhone,
@@ -24,7 +31,7 @@ test('check 7: an endorsement of a teammate is limited to 3 attributes and weigh
     city: VENUE.city,
   });
   await playMatch(server, endorser, [teammate], VENUE);
-  const phone = await openPhone(endorser, {path: `/p/${teammate.id}`});
+  const phone = await openProfileAs(openPhone, endorser, teammate);
 
   await phone.pressButton('Endorse');
   await expect(phone.getText('You played together')).toBeVisible();
@@ -71,7 +78,7 @@ test('check 8: 15 points in passer show a silver badge, and only the player sees
   for (const teammate of teammates) {
     await endorsePlayer(teammate, player);
   }
-  const viewerPhone = await openPhone(viewer, {path: `/p/${player.id}`});
+  const viewerPhone = await openProfileAs(openPhone, viewer, player);
   await expect(
     viewerPhone.getByRole('group', 'Passer · Bronze · 14 points'),
   ).toBeVisible();

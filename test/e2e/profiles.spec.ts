@@ -154,6 +154,19 @@ test('a player edits their profile and career, offline too', async ({
       .poll(() => player.call('getCareer', {userId: player.id}))
       .toEqual([]);
   });
+
+  await test.step('shows why a season was refused, and keeps it for editing', async () => {
+    await phone.pressButton('Add season');
+    await phone.getField('Club').fill('Hopa Gençlik');
+    await writeCareer(server, player, Array(60).fill(CAREER_DETAILS));
+    await phone.pressButton('Save');
+    await expect(
+      phone.getText('A career can have at most 60 rows.'),
+    ).toBeVisible();
+    await phone.auditScreen('profile-refused-change');
+    await phone.pressButton('Edit');
+    await expect(phone.getField('Club')).toHaveValue('Hopa Gençlik');
+  });
 });
 
 test('a player finds, follows, shares and blocks another', async ({
@@ -197,6 +210,18 @@ test('a player finds, follows, shares and blocks another', async ({
     await expect
       .poll(() => sharedTexts.join())
       .toContain(`${server.dependencies.config.publicUrl}/p/${player.id}`);
+  });
+
+  await test.step('reopens the profile offline and queues an unfollow', async () => {
+    await phone.goOffline();
+    await phone.page.reload();
+    await expect(phone.getText('No seasons added yet.')).toBeVisible();
+    await phone.pressButton('Following: Işıl Çağlayan');
+    await expect(
+      phone.getButton('Follow: Işıl Çağlayan · Waiting'),
+    ).toBeVisible();
+    await phone.goOnline();
+    await expect(phone.getButton('0 followers')).toBeVisible();
   });
 
   await test.step('blocks from the menu', async () => {

@@ -73,7 +73,7 @@ function syncCard(
       points: Object.fromEntries(
         scores.map(({attribute, points}) => [attribute, points]),
       ),
-      totalPoints: scores.reduce((total, {points}) => total + points, 0),
+      bestPoints: scores[0]?.points ?? 0,
       age,
       nextBirthdayAt: getBirthdayTimestamp(account.birthDate, age + 1),
       currentClubId: clubIds[0] ?? null,

@@ -47,6 +47,7 @@ async function readListedPlayers(
       .map(({playerId}) => getFollowRef(db, playerId, callerId)),
   );
   const minorIds = follows.flatMap(follow => follow?.followerId ?? []);
+  // The exclusions are sequential, so that a player who is excluded twice costs one read.
   const shownIds = await excludeOptedOut(db, [...adultIds, ...minorIds]);
   return readViewableProfiles(
     context,
@@ -68,7 +69,7 @@ export async function scoutPlayers(
       getQueryKeys(callerId, filter),
     ),
     {
-      orderBy: filter.attribute ? `points.${filter.attribute}` : 'totalPoints',
+      orderBy: filter.attribute ? `points.${filter.attribute}` : 'bestPoints',
       direction: 'desc',
       cursor,
     },

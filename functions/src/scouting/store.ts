@@ -10,7 +10,7 @@ export interface ScoutingCard {
   filterKeys: string[];
   /** Omits attributes without points, so that sorting by one also filters by it. */
   points: Partial<Record<Attribute, number>>;
-  totalPoints: number;
+  bestPoints: number;
   age: number;
   nextBirthdayAt: number;
   currentClubId: string | null;

@@ -20,6 +20,8 @@ export default {
   signInHint: 'Some profiles are shown only after you sign in.',
   minorPrivacy:
     'Your profile is closed to visitors and search engines. In search, only under-18s, adults you follow and people at your club can find you.',
+  closedToVisitors:
+    'Only signed-in people can open your profile link. You can change this in Settings.',
   blocked: {
     title: 'You blocked this account',
     message: 'You can unblock it from the menu at the top.',
@@ -72,8 +74,7 @@ export default {
       'Add the clubs and seasons you have played. School and neighbourhood teams count too.',
     rowLabel:
       '{{season}}, {{clubName}}: played {{matches}}, goals {{goals}}, assists {{assists}}',
-    clubHint:
-      'If your club is on Verkaç, choose it from the list that appears.',
+    clubHint: 'If your club is on Verkaç, pick it as you type.',
     linkedClubHint:
       'Linked to the club on Verkaç. It shows as confirmed if you have been on its roster.',
     seasonHint: 'For example 2024/25',

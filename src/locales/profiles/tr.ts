@@ -19,6 +19,8 @@ export default {
   signInHint: 'Bazı profilleri yalnızca giriş yapanlar görebilir.',
   minorPrivacy:
     'Profilin ziyaretçilere ve arama motorlarına kapalı. Aramada seni yalnızca yaşıtların, takip ettiğin yetişkinler ve kulübündekiler bulur.',
+  closedToVisitors:
+    'Profil bağlantını yalnızca giriş yapanlar açabilir. Bunu Ayarlar’dan değiştirebilirsin.',
   blocked: {
     title: 'Bu hesabı engelledin',
     message: 'Engeli sağ üstteki menüden kaldırabilirsin.',

@@ -187,7 +187,7 @@ describe('scouting filters', () => {
       server,
       extraIds.map(playerId => [
         `scoutingCards/${playerId}_all`,
-        {...card, playerId, points: {}, totalPoints: 0},
+        {...card, playerId, points: {}, bestPoints: 0},
       ]),
     );
 

@@ -77,12 +77,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
   progress: {
     alignSelf: 'stretch',
     marginTop: 'auto',
     paddingTop: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

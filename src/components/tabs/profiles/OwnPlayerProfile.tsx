@@ -27,8 +27,15 @@ export default function OwnPlayerProfile(): ReactElement {
         onPress={() => navigation.navigate('EditProfile')}
       />
       <UnsentChanges />
-      {profile.isMinor && (
-        <Hint icon={ShieldCheck} text={t('profiles.minorPrivacy')} />
+      {!profile.openToVisitors && (
+        <Hint
+          icon={ShieldCheck}
+          text={t(
+            profile.isMinor
+              ? 'profiles.minorPrivacy'
+              : 'profiles.closedToVisitors',
+          )}
+        />
       )}
     </PlayerProfile>
   );

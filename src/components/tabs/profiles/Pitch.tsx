@@ -11,7 +11,7 @@ const VIEW_BOX = {width: 172, height: 116};
 const MARKER_CENTRES = {
   GK: {left: '14%', top: '62%'},
   CB: {left: '27%', top: '39%'},
-  FB: {left: '30%', top: '16%'},
+  FB: {left: '27%', top: '84%'},
   DM: {left: '40%', top: '62%'},
   CM: {left: '52%', top: '39%'},
   AM: {left: '67%', top: '62%'},

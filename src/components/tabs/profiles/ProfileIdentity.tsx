@@ -10,6 +10,9 @@ import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
 import FollowCounts from './FollowCounts';
 
+/** A longer name is set smaller, so that it does not fill the first screen. */
+const MAX_TITLE_LENGTH = 30;
+
 export default function ProfileIdentity({
   profile,
 }: {
@@ -20,7 +23,11 @@ export default function ProfileIdentity({
     <Row gap="lg" align="flex-start">
       <Avatar profile={profile} size="profile" />
       <View style={commonStyles.fill}>
-        <Typography role="heading" variant="title">
+        <Typography
+          role="heading"
+          variant={
+            profile.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'
+          }>
           {profile.displayName}
         </Typography>
         <Typography variant="meta" color="body">

@@ -32,6 +32,7 @@ export default function ProfileScreen({
 
   return (
     <Screen
+      isReconnecting={state.isReconnecting}
       header={
         <Header actions={player && <ProfileActions profile={player} />} />
       }>

@@ -24,7 +24,7 @@ export default function ScoutingScreen(): ReactElement {
     ? t('scouting.sortedByAttribute', {
         attribute: t(`common.attributes.${filter.attribute}`),
       })
-    : t('scouting.sortedByTotal');
+    : t('scouting.sortedByBest');
   return (
     <Screen
       header={
