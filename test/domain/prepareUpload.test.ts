@@ -14,6 +14,7 @@ import {
   setHeaderDuration,
   truncateBytes,
 } from '../support/mediaFiles';
+import {countOutcomes} from '../support/outcomes';
 import {assertProperty} from '../support/property';
 
 const LATITUDE = '41.0082';
@@ -61,6 +62,16 @@ describe('prepareUpload for photos', () => {
       );
     });
   }
+
+  it('decodes a large photo that is queued with a damaged one', async () => {
+    const photo = await createImage(4400, 3000).jpeg().toBuffer();
+
+    const outcomes = await countOutcomes(
+      [truncateBytes(photo), photo].map(bytes => prepareUpload(bytes, 'photo')),
+    );
+
+    assert.deepEqual(outcomes, {fileDamaged: 1, success: 1});
+  });
 
   it('refuses more than 110 million pixels without decoding them', async () => {
     const png = await createImage().png().toBuffer();

@@ -2,7 +2,7 @@ import {useRef, useState, type RefObject} from 'react';
 import type {VisualKind} from '../../../domain/media/types';
 import type {ViewfinderHandle} from '../../platform/media';
 
-export type CameraStatus =
+type CameraStatus =
   'starting' | 'ready' | 'takingPhoto' | 'recording' | 'failed';
 
 interface CameraCapture {

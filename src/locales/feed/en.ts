@@ -18,8 +18,7 @@ export default {
   compose: {
     title: 'New share',
     kinds: {photo: 'Photo', video: 'Video', text: 'Text'},
-    playerAudience: 'Appears in the feed and on your profile',
-    clubAudience: "Appears in your followers' feeds",
+    audience: 'Appears in the feed and on your profile',
     minorAudience: 'Only signed-in members can see it',
     text: 'Share text',
     captionPlaceholder: 'Add a caption',

@@ -17,8 +17,7 @@ export default {
   compose: {
     title: 'Yeni paylaşım',
     kinds: {photo: 'Fotoğraf', video: 'Video', text: 'Yazı'},
-    playerAudience: 'Akışta ve profilinde görünür',
-    clubAudience: 'Takipçilerinin akışında görünür',
+    audience: 'Akışta ve profilinde görünür',
     minorAudience: 'Yalnızca giriş yapmış üyeler görür',
     text: 'Paylaşım metni',
     captionPlaceholder: 'Bir açıklama ekle',

@@ -1,45 +1,14 @@
 import assert from 'node:assert/strict';
 import {it} from 'node:test';
 import fc from 'fast-check';
-import {Query} from 'firebase-admin/firestore';
 import {runDueJobs} from '../../../functions/src/runtime/sweep';
 import {runTriggers} from '../../../functions/src/runtime/triggers';
+import {countReads, writeDocuments} from '../../support/documents';
 import {postShare} from '../../support/media';
 import {createTestServer} from '../../support/testServer';
 
 function createUserIds(count) {
   return Array.from({length: count}, (_item, index) => `user${index}`);
-}
-
-/** Writes `[path, data]` pairs in batches. */
-async function writeDocuments({db}, documents) {
-  for (let start = 0; start < documents.length; start += 500) {
-    const batch = db.batch();
-    documents
-      .slice(start, start + 500)
-      .forEach(([path, data]) => batch.set(db.doc(path), data));
-    await batch.commit();
-  }
-}
-
-/** Counts as Firestore bills: each requested document, each query result, and one for an empty query. */
-async function countReads(testContext, {db}, runOperation) {
-  const getAll = testContext.mock.method(db, 'getAll');
-  const getQuery = testContext.mock.method(Query.prototype, 'get');
-  const result = await runOperation();
-  const snapshots = await Promise.all(
-    getQuery.mock.calls.map(call => call.result),
-  );
-  const documentCount = getAll.mock.calls.flatMap(
-    call => call.arguments,
-  ).length;
-  return {
-    result,
-    readCount: snapshots.reduce(
-      (sum, {size}) => sum + Math.max(size, 1),
-      documentCount,
-    ),
-  };
 }
 
 for (const followCount of [10, 2000]) {
@@ -135,4 +104,30 @@ it('fans a share out to more followers than fit one page', async testContext => 
     ...followerIds.map(id => server.db.doc(`feeds/${id}/pointers/${shareId}`)),
   );
   assert.equal(pointers.filter(({exists}) => exists).length, 320);
+});
+
+it('pages through shares of the same millisecond without a gap or a repeat', async testContext => {
+  const server = createTestServer(testContext);
+  const user = await server.createUser();
+  const {shareId} = await postShare(server, user);
+  const share = await server.readData(`shares/${shareId}`);
+  const pointer = await server.readData(`feeds/${user.id}/pointers/${shareId}`);
+  const copyIds = Array.from({length: 24}, (_item, index) => `copy${index}`);
+  await writeDocuments(
+    server,
+    copyIds.flatMap(id => [
+      [`shares/${id}`, {...share, id}],
+      [`feeds/${user.id}/pointers/${id}`, {...pointer, shareId: id}],
+    ]),
+  );
+
+  const firstPage = await user.call('listFeed', {});
+  const secondPage = await user.call('listFeed', {
+    cursor: firstPage.nextCursor,
+  });
+
+  const listedIds = [...firstPage.items, ...secondPage.items].map(
+    item => item.share.id,
+  );
+  assert.deepEqual(listedIds.sort(), [shareId, ...copyIds].sort());
 });

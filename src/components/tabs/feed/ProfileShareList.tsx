@@ -12,11 +12,14 @@ interface Props {
   authorId: string;
   /** Scrolls with the list. */
   header?: ReactElement;
+  /** Refreshes the data of `header` when the list is pulled. */
+  onRefresh?(): Promise<unknown>;
 }
 
 export default function ProfileShareList({
   authorId,
   header,
+  onRefresh,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -25,7 +28,10 @@ export default function ProfileShareList({
   const canPost = account?.id === authorId && account.accountState === 'active';
   return (
     <ShareList
-      state={shares}
+      state={{
+        ...shares,
+        refetch: () => Promise.all([shares.refetch(), onRefresh?.()]),
+      }}
       header={header}
       emptyState={
         <EmptyState

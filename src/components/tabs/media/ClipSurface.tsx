@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import Video, {ViewType} from 'react-native-video';
+import Video from 'react-native-video';
 import {commonStyles} from '../../../styles/commonStyles';
 import {colors} from '../../../styles/tokens';
 
@@ -41,8 +41,6 @@ export default function ClipSurface({
         disableFocus={isMuted}
         mixWithOthers={isMuted ? 'mix' : 'duck'}
         ignoreSilentSwitch="ignore"
-        // Android's default SurfaceView ignores the frame's rounded corners.
-        viewType={ViewType.TEXTURE}
         onLoad={() => setIsLoaded(true)}
         onError={handleError}
         style={StyleSheet.absoluteFill}

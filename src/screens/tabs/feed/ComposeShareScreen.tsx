@@ -71,7 +71,9 @@ export default function ComposeShareScreen({route}: Props): ReactElement {
           profile={profile}
           avatarSize="feed"
           subtitle={t(
-            `feed.compose.${profile.isMinor ? 'minor' : profile.kind}Audience`,
+            profile.isMinor
+              ? 'feed.compose.minorAudience'
+              : 'feed.compose.audience',
           )}
         />
         <ShareTextField
