@@ -5,11 +5,11 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {isTransientRefusal, Refusal} from '../../../domain/refusal';
+import {isTransientRefusal, type Refusal} from '../../../domain/refusal';
 import {startListener} from '../../services/core/listener';
 import type {LiveResource} from '../../services/core/resources';
 import {dropRefusedData} from '../../services/offline/queryClient';
-import {useIsOnline} from './useIsOnline';
+import {useOfflineRefusal} from './useIsOnline';
 import {usePlatform} from './usePlatform';
 import {DISABLED_QUERY_KEY, type ResourceState} from './useResource';
 
@@ -18,15 +18,12 @@ export interface LiveResourceState<Data> extends ResourceState<Data> {
   isReconnecting: boolean;
 }
 
-const OFFLINE_REFUSAL = new Refusal('offline');
-
 /** Listens to `resource` until the component unmounts. Null disables the listener. */
 export function useLiveResource<Data>(
   resource: LiveResource<Data> | null,
 ): LiveResourceState<Data> {
   const platform = usePlatform();
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
   const [listenerRefusal, setListenerRefusal] = useState<Refusal | null>(null);
   const [restartCount, setRestartCount] = useState(0);
   const queryKey = resource?.key ?? DISABLED_QUERY_KEY;
@@ -55,8 +52,10 @@ export function useLiveResource<Data>(
   const keyHash = hashKey(queryKey);
   useEffect(() => subscribeToResource(), [keyHash, restartCount]);
 
-  const isUnreachable = resource !== null && data === undefined && !isOnline;
-  const refusal = listenerRefusal ?? (isUnreachable ? OFFLINE_REFUSAL : null);
+  const offlineRefusal = useOfflineRefusal(
+    resource !== null && data === undefined,
+  );
+  const refusal = listenerRefusal ?? offlineRefusal;
   return {
     data,
     refusal,

@@ -9,6 +9,7 @@ import {useContext, useEffect, useEffectEvent, useMemo} from 'react';
 import type {Refusal} from '../../../domain/refusal';
 import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
 import type {PagedResource, Resource} from '../../services/core/resources';
+import {useOfflineRefusal} from './useIsOnline';
 import {usePlatform} from './usePlatform';
 
 export interface ResourceState<Data> {
@@ -65,7 +66,10 @@ export function useResource<Data>(
     meta: {isMirrored: resource?.isMirrored},
   });
   useRefetchOnFocus({isStale, refetch});
-  return {data, refusal: error, refetch};
+  const offlineRefusal = useOfflineRefusal(
+    resource !== null && data === undefined,
+  );
+  return {data, refusal: error ?? offlineRefusal, refetch};
 }
 
 /** Fetches `resource` a page at a time. Null disables the query. */
@@ -107,9 +111,12 @@ export function usePagedResource<Item>(
     }
   }, [isLastPageEmpty, isFetching, error, pages]);
 
+  const offlineRefusal = useOfflineRefusal(
+    resource !== null && data === undefined,
+  );
   return {
     data,
-    refusal: error,
+    refusal: error ?? offlineRefusal,
     refetch,
     hasNextPage,
     isFetching,
