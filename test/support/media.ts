@@ -6,7 +6,7 @@ export async function storePhoto(server, user) {
   return storeUpload(server, user, await createPhoto(), 'photo');
 }
 
-export function storeClip(server, user) {
+function storeClip(server, user) {
   return storeUpload(server, user, readClip('3s.mp4'), 'video');
 }
 
