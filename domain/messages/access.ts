@@ -2,7 +2,7 @@ import type {Match} from '../matches/types';
 import {HOUR_MS} from '../time';
 import type {ReadOnlyReason} from './types';
 
-export const MIXED_AGE_CHAT_DURATION_MS = 48 * HOUR_MS;
+const MIXED_AGE_CHAT_DURATION_MS = 48 * HOUR_MS;
 
 /** The relation between the members of a chat that has exactly two. */
 export interface PairState {

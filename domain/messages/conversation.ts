@@ -7,7 +7,7 @@ export const MESSAGE_PAGE_SIZE = 50;
 export const CONVERSATION_PAGE_SIZE = 30;
 
 /** A member gets at most one notice per conversation in this interval. */
-export const NOTICE_INTERVAL_MS = MINUTE_MS;
+const NOTICE_INTERVAL_MS = MINUTE_MS;
 
 /** The id of a message as a report's target and as a hidden message. */
 export function toMessageTargetId({

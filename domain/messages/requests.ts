@@ -3,7 +3,7 @@ import type {UserSettings} from '../settings/types';
 import {DAY_MS} from '../time';
 import type {MessageRequest, PresetKey} from './types';
 
-export const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
+const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
 
 /** The stored text of a direct chat's first message, in the default language. */
 export const PRESET_TEXTS: Record<PresetKey, string> = {
