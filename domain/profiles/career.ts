@@ -6,7 +6,7 @@ import {toTurkeyClock} from '../time';
 import {toIssueMessage} from '../validation';
 
 export const MAX_CAREER_ENTRIES = 60;
-export const MAX_CAREER_STATISTIC = 999;
+const MAX_CAREER_STATISTIC = 999;
 export const CAREER_STATISTICS = ['matches', 'goals', 'assists'] as const;
 
 const FIRST_SEASON_YEAR = 1950;

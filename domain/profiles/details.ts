@@ -7,8 +7,8 @@ import {positionsSchema} from './positions';
 import {AVAILABILITIES, FEET, type Profile} from './types';
 
 export const MAX_BIO_LENGTH = 500;
-export const HEIGHT_RANGE_CM = {minimum: 120, maximum: 230};
-export const WEIGHT_RANGE_KG = {minimum: 30, maximum: 200};
+const HEIGHT_RANGE_CM = {minimum: 120, maximum: 230};
+const WEIGHT_RANGE_KG = {minimum: 30, maximum: 200};
 
 /** A height below this value is in metres. */
 const MAX_HEIGHT_METRES = 3;

@@ -3,10 +3,10 @@ import type {PlayStyle} from '../endorsements/types';
 import type {Position} from './positions';
 
 export const FEET = ['left', 'right', 'both'] as const;
-export type Foot = (typeof FEET)[number];
+type Foot = (typeof FEET)[number];
 
 export const AVAILABILITIES = ['weekday_evening', 'weekend'] as const;
-export type Availability = (typeof AVAILABILITIES)[number];
+type Availability = (typeof AVAILABILITIES)[number];
 
 /**
  * profiles/{userId}. Every account has one. A club's is written only by the

@@ -151,7 +151,7 @@ test('a club scouts by city, position, age and attribute, and opens a profile', 
   await waitUntil(async () => {
     const {items} = await club.call('scoutPlayers', {city, attribute: 'speed'});
     const card = await server.readData(`scoutingCards/${fastest.id}_all`);
-    return items.length === 3 && card.totalPoints === 2;
+    return items.length === 3 && card.bestPoints === 2;
   });
   const phone = await openPhone(club, {path: '/scouting'});
 
