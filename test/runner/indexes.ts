@@ -12,7 +12,17 @@ const MAX_COMPOSITE_INDEXES = 200;
  * `a == 1 && b == 2`, which single-field indexes serve, exactly as it reports
  * `a == 1` ordered by `b`. A field missing here only costs a redundant index.
  */
-const EQUALITY_ONLY_FIELDS = ['state'];
+const EQUALITY_ONLY_FIELDS = [
+  'blockerId',
+  'email',
+  'recipientId',
+  'reporterId',
+  'role',
+  'shareId',
+  'state',
+  'targetId',
+  'targetKey',
+];
 
 /** Converts an index of the emulator's report, or returns null if single-field indexes serve its query. */
 export function toCompositeIndex({name, queryScope, fields}) {
