@@ -15,7 +15,7 @@ import {
 } from './types';
 
 /** Moderators are e-mailed this long before a case is due. */
-export const REMINDER_LEAD_MS = 4 * HOUR_MS;
+const REMINDER_LEAD_MS = 4 * HOUR_MS;
 
 /** The author reads it, so it is public text. */
 export const decisionReasonSchema = createPublicTextSchema({

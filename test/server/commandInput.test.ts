@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, describe, it} from 'node:test';
+import {getFunctionUrl} from '../../dev/environment';
 import {generateId, LocalServer} from '../../dev/server/localServer';
 import {readStack} from '../../dev/server/stack';
 import {commands} from '../../domain/commands';
@@ -223,4 +224,19 @@ describe('the callable', () => {
     it(`answers ${description} with ${code}`, () =>
       assert.rejects(client.call(name, input), {code}));
   }
+
+  // The client SDK encodes recursively, so this request bypasses it.
+  it('answers 5,000 levels of nesting with invalidInput', async () => {
+    const input = '['.repeat(5000) + ']'.repeat(5000);
+    const response = await fetch(
+      getFunctionUrl(sharedServer.stack.ports, 'api'),
+      {
+        method: 'POST',
+        headers: {'content-type': 'application/json'},
+        body: `{"data":{"name":"getOperator","input":${input}}}`,
+      },
+    );
+    const {error} = await response.json();
+    assert.equal(error.details?.code, 'invalidInput');
+  });
 });
