@@ -2,7 +2,7 @@ import type {PushGateway, PushMessage} from '../src/platform/notices';
 
 export const TEST_PUSH_TOKEN = 'verkac-test-push-token';
 
-export interface FixedTokenGateway extends PushGateway {
+interface FixedTokenGateway extends PushGateway {
   /** The test helper: delivers `message` as a push vendor would. */
   emitMessage(message: PushMessage): void;
 }

@@ -12,7 +12,7 @@ export const privacyTr: LegalText = {
         'Hesap: e-posta adresin, doğum tarihin, hesap türün, ayarların; koşulları kabul ettiğin ve bu metnin sana sunulduğu tarih.',
         'Profil: adın, fotoğrafın, şehrin, mevkilerin, ayağın, boyun, kilon, uygun zamanların, tanıtım yazın ve kariyerin. Kulüplerde ayrıca doğrulama belgeleri.',
         'İçerik: paylaşımların, yorumların ve mesajların. Fotoğraf ve videolardaki konum bilgisini yayımlamadan önce sileriz.',
-        'Etkinlik: takipler, beğeniler, maçlar ve saha adresleri, maç alarmları, başvurular, kadrolar, özellik onayları, engellemeler ve bildirimler.',
+        'Etkinlik: takipler, beğeniler, maçlar ve saha adresleri, maç alarmları, başvurular, kadrolar, PlayStyle puanları, engellemeler ve bildirimler.',
         'Güvenlik: şikâyetler ve moderatör kararları; kod isteklerini sınırlamak için IP adresinin anahtarlı özeti; sunucu erişim kayıtları; kimlik bilgileri ayıklanmış hata raporları.',
         '18 yaşından küçüksen: velinin e-posta adresi, onaylarken yazdığı ad ve onay tarihi.',
       ],
@@ -31,13 +31,13 @@ export const privacyTr: LegalText = {
       items: [
         'E-posta adresin ve doğum tarihin hiçbir kullanıcıya gösterilmez. Kulüpler oyuncu ararken ve başvurunda yaşını görebilir.',
         'Yetişkinlerin ve kulüplerin profilleri ile paylaşımları, Ayarlar’dan kapatılmadıkça ziyaretçilere ve arama motorlarına açıktır. 18 yaşından küçüklerinki her zaman kapalıdır.',
-        'Saha adresini yalnızca maçı kuran ve onayladığı oyuncular görür. Özelliklerini kimin onayladığını yalnızca sen görürsün.',
+        'Saha adresini yalnızca maçı kuran ve onayladığı oyuncular görür. Sana kimin puan verdiğini yalnızca sen görürsün.',
         'Mesajlar uçtan uca şifreli değildir. Moderatörler, şikâyet edilen mesajı ve ondan önceki birkaç mesajı görür.',
       ],
     },
     {
       heading: 'Otomatik kontroller',
-      text: 'Bir yetişkinle 18 yaşından küçük birinin bulunduğu sohbetlerde mesajlar telefon numarası, e-posta adresi ve sosyal medya hesabı için taranır; eşleşen mesaj moderatörlere bildirilir. Yeni hesaplardan veya kısa sürede çok sayıda gelen özellik onayları inceleme için bekletilir. Son kararı bir moderatör verir.',
+      text: 'Bir yetişkinle 18 yaşından küçük birinin bulunduğu sohbetlerde mesajlar telefon numarası, e-posta adresi ve sosyal medya hesabı için taranır; eşleşen mesaj moderatörlere bildirilir. Yeni hesaplardan veya kısa sürede çok sayıda gelen PlayStyle puanları inceleme için bekletilir. Son kararı bir moderatör verir.',
     },
     {
       heading: 'Kimlere ve yurt dışına aktarım',

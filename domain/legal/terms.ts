@@ -18,7 +18,7 @@ export const termsTr: LegalText = {
       items: [
         'Taciz, tehdit, nefret söylemi, cinsel veya şiddet içeren içerik.',
         'Çocukları istismar eden ya da tehlikeye atan her türlü davranış.',
-        'Başka bir kişi veya kulüp gibi davranmak; sahte maç, ilan, belge veya özellik onayı.',
+        'Başka bir kişi veya kulüp gibi davranmak; sahte maç, ilan, belge veya puan.',
         'Dolandırıcılık, bahis, reklam ve istenmeyen mesaj.',
         'Herkese açık alanlara telefon numarası veya e-posta adresi yazmak; başkasının bilgisini ya da görüntüsünü izinsiz paylaşmak.',
       ],

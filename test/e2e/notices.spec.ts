@@ -48,6 +48,8 @@ test('with push denied, badges update and each notice opens its screen', async (
   await expect(phone.getButton('Open phone settings')).toBeVisible();
   await expect(phone.getText('No notifications yet')).toBeVisible();
   await phone.auditScreen('notices-empty');
+  await phone.pressButton('Not now');
+  await expect(phone.getText('Phone notifications are off')).toBeHidden();
   await phone.pressButton('Back');
 
   await postComment(

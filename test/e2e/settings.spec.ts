@@ -26,6 +26,7 @@ test('check 12: a deleted account is signed out, and others no longer find its p
     .poll(async () => (await followerUser.call('listFeed', {})).items)
     .toHaveLength(1);
   await follower.page.goto(`/p/${user.id}`);
+  await follower.selectTab('Shares');
   await expect(follower.getText('My last match')).toBeVisible();
   await openSettings(phone);
   await phone.pressButton('Delete account');

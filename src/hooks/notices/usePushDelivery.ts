@@ -102,7 +102,7 @@ function usePressHandling(): void {
 }
 
 /** Keeps the tray and the app icon's badge equal to the unread notices, and clears both at sign-out. */
-function useTraySync(): void {
+function useTraySync(isGranted: boolean): void {
   const {
     notices: {localNotices},
     crashReporter: {reportError},
@@ -110,6 +110,9 @@ function useTraySync(): void {
   const unreadNotices = useUnreadNotices();
   const previousIds = useRef<string[]>([]);
   useEffect(() => {
+    if (!isGranted) {
+      return;
+    }
     const unreadIds = unreadNotices.map(({id}) => id);
     const readIds = previousIds.current.filter(id => !unreadIds.includes(id));
     previousIds.current = unreadIds;
@@ -117,16 +120,16 @@ function useTraySync(): void {
       localNotices.cancelNotices(readIds).catch(reportError);
     }
     localNotices.setBadgeCount(unreadIds.length).catch(reportError);
-  }, [unreadNotices, localNotices, reportError]);
-  useEffect(
-    () => () => {
+  }, [isGranted, unreadNotices, localNotices, reportError]);
+  useEffect(() => {
+    const clearTray = (): void => {
       Promise.all([
         localNotices.cancelNotices(),
         localNotices.setBadgeCount(0),
       ]).catch(reportError);
-    },
-    [localNotices, reportError],
-  );
+    };
+    return isGranted ? clearTray : undefined;
+  }, [isGranted, localNotices, reportError]);
 }
 
 /** Connects an active account to the push gateway and the notification tray. */
@@ -135,5 +138,5 @@ export function usePushDelivery(): void {
   useTokenRegistration(isGranted);
   useMessageDisplay(isGranted);
   usePressHandling();
-  useTraySync();
+  useTraySync(isGranted);
 }

@@ -16,6 +16,7 @@ export default {
     title: 'Phone notifications are off',
     message:
       'Turn them on to see news at once while the app is running. Badges update either way.',
+    dismiss: 'Not now',
     enable: 'Turn on notifications',
     openSettings: 'Open phone settings',
   },

@@ -17,6 +17,7 @@ export default {
     title: 'Telefon bildirimleri kapalı',
     message:
       'Açarsan uygulama çalışırken yenilikleri anında görürsün. Sayaçlar her durumda güncellenir.',
+    dismiss: 'Şimdi değil',
     enable: 'Bildirimleri aç',
     openSettings: 'Telefon ayarlarını aç',
   },
@@ -44,8 +45,8 @@ export default {
     messages: {label: 'Mesajlar', description: 'İstekler ve yeni mesajlar'},
     clubs: {label: 'Kulüpler', description: 'Başvurular, teklifler, kadro'},
     endorsements: {
-      label: 'Özellik onayları',
-      description: 'Oyun tarzına gelen onaylar',
+      label: 'PlayStyle puanları',
+      description: 'Özelliklerine verilen puanlar',
     },
     social: {label: 'Etkileşim', description: 'Takipler, beğeniler, yorumlar'},
     moderation: {
@@ -64,7 +65,7 @@ export default {
     matchCancelled: 'Maçın iptal edildi.',
     matchInvitation: '{{name}} seni maça davet etti.',
     matchReminder: 'Maçın yaklaşıyor. Geliyor musun?',
-    matchPlayed: 'Maç nasıldı? Takım arkadaşlarının özelliklerini onayla.',
+    matchPlayed: 'Maç nasıldı? Takım arkadaşlarına puan ver.',
     matchAlert: '{{name}} maçına oyuncu arıyor.',
     requestReceived: '{{name}} sana mesaj isteği gönderdi.',
     requestAccepted: '{{name}} mesaj isteğini kabul etti.',
@@ -81,8 +82,8 @@ export default {
     rosterRemoved: '{{name}} seni kadrosundan çıkardı.',
     verificationApproved: 'Kulübün doğrulandı.',
     verificationRejected: 'Kulübün doğrulanmadı. Gerekçeye bak.',
-    endorsementReceived: '{{name}} özelliklerini onayladı.',
-    endorsementPendingReview: 'Aldığın bir özellik onayı inceleme bekliyor.',
+    endorsementReceived: '{{name}} sana puan verdi.',
+    endorsementPendingReview: 'Aldığın bir puan inceleme bekliyor.',
     followReceived: '{{name}} seni takip etmeye başladı.',
     likeReceived: '{{name}} paylaşımını beğendi.',
     commentReceived: '{{name}} paylaşımına yorum yaptı.',

@@ -19,7 +19,6 @@ export default {
       following: 'People I follow',
       nobody: 'No one',
     },
-    blocked: 'Blocked accounts',
     minorFootnote:
       'Until you are 18, your profile is closed to visitors and search engines. In scouting, only clubs that you follow see you. An adult can send you a request only if you follow each other.',
   },

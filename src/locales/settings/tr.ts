@@ -18,7 +18,6 @@ export default {
       following: 'Takip ettiklerim',
       nobody: 'Hiç kimse',
     },
-    blocked: 'Engellenen hesaplar',
     minorFootnote:
       '18 yaşına kadar profilin ziyaretçilere ve arama motorlarına kapalıdır. Kulüp aramalarında yalnızca takip ettiğin kulüplere görünürsün. Bir yetişkin sana ancak birbirinizi takip ediyorsanız istek gönderebilir.',
   },
@@ -55,7 +54,7 @@ export default {
     erased: {
       title: 'Verilerin 30 gün içinde silinir',
       message:
-        'Fotoğraflar, videolar, yorumlar, takipler ve özellik onayları silinir. Mesajlarının yerinde “silindi” yazar.',
+        'Fotoğraflar, videolar, yorumlar, takipler ve puanlar silinir. Mesajlarının yerinde “silindi” yazar.',
     },
     exportFirst: 'Önce verilerimi indir',
     confirmation: 'Onaylamak için {{word}} yaz',

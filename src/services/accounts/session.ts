@@ -1,5 +1,6 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {Platform} from '../../platform/types';
+import {eraseLocalMedia} from '../media/localMedia';
 import {Mirror} from '../offline/mirror';
 import {Outbox} from '../offline/outbox';
 import {outboxOperations} from '../offline/outboxOperations';
@@ -51,14 +52,13 @@ export async function openSession(
   return {userId, queryClient, outbox, close};
 }
 
-/** Removes the mirror, the drafts and the draft files of a user whose session is closed. */
+/** Removes the mirror, the drafts and the local media of a user whose session is closed. */
 export async function eraseLocalData(
   platform: Platform,
   userId: string,
 ): Promise<void> {
-  const context = {platform, queryClient: createQueryClient(), userId};
-  const outbox = new Outbox(context, outboxOperations);
-  await outbox.restore();
-  await outbox.discardAll().catch(platform.crashReporter.reportError);
   await removeByPrefix(platform.storage, getUserKeyPrefix(userId));
+  await eraseLocalMedia(platform.media).catch(
+    platform.crashReporter.reportError,
+  );
 }

@@ -99,12 +99,6 @@ export class Outbox {
     await this.removeEntry(sequence);
   }
 
-  async discardAll(): Promise<void> {
-    await Promise.all(
-      this.state.entries.map(({sequence}) => this.discard(sequence)),
-    );
-  }
-
   private requestFlush(): void {
     if (!this.isFlushing) {
       this.cancelRetry();

@@ -14,7 +14,8 @@ const ACCOUNT_KEY = getAccountResource('ali').key;
 
 /** Launches on a device where "ali" is signed in. Auth stalls until the test calls `setUser`. */
 async function launchApp(storage = createMemoryStorage(storedFormatV1)) {
-  const device = createDevice(storage);
+  const files = {listNames: async () => ['draft.jpg'], removeFile: jest.fn()};
+  const device = {...createDevice(storage), media: {files}};
   const sessions = [];
   const manager = new SessionManager(
     device,
@@ -151,6 +152,14 @@ describe('SessionManager', () => {
 
     expect(app.getStoredKeys()).toEqual(['language/v1']);
     expect(app.firebase.auth.currentUser).toBeNull();
+  });
+
+  it('removes the draft files at a chosen sign-out', async () => {
+    const app = await launchApp();
+
+    await app.startSignOut();
+
+    expect(app.media.files.removeFile).toHaveBeenCalledWith('draft.jpg');
   });
 
   it('signs out at once while Auth is stalled, and stays signed out', async () => {

@@ -59,22 +59,18 @@ async function exerciseProfiles({server, player, club, friend, otherClub}) {
     .doc(`users/${player.id}/private/guardian`)
     .update({guardianName: 'Nermin Zeytin'});
   await db.doc(`profiles/${player.id}`).update({bio: 'zeytin bio'});
-  await db
-    .doc(`profiles/${player.id}/career/0`)
-    .set({
-      id: '0',
-      userId: player.id,
-      clubName: 'zeytin career',
-      clubId: null,
-      season: '2024/25',
-    });
-  await db
-    .doc(`pushTokens/${player.id}_phone`)
-    .set({
-      userId: player.id,
-      token: 'zeytin token',
-      updatedAt: Timestamp.now(),
-    });
+  await db.doc(`profiles/${player.id}/career/0`).set({
+    id: '0',
+    userId: player.id,
+    clubName: 'zeytin career',
+    clubId: null,
+    season: '2024/25',
+  });
+  await db.doc(`pushTokens/${player.id}_phone`).set({
+    userId: player.id,
+    token: 'zeytin token',
+    updatedAt: Timestamp.now(),
+  });
   await player.call('setProfilePhoto', {
     photoUrl: await storePhoto(server, player),
   });
@@ -104,9 +100,7 @@ async function exerciseFeed({server, player, friend, otherClub}) {
     [friendShare, otherClub],
     [ownShare, friend],
   ]) {
-    await server.db
-      .doc(`likes/${shareId}_${userId}`)
-      .set({shareId, userId, createdAt: Timestamp.now()});
+    await server.db.doc(`likes/${shareId}_${userId}`).set({shareId, userId});
   }
   return {ownShare, friendShare};
 }

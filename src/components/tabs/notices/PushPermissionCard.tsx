@@ -14,12 +14,17 @@ import Icon from '../../ui/Icon';
 import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
 
+interface Props {
+  style?: StyleProp<ViewStyle>;
+  /** Adds a button that declines. */
+  onDismiss?(): void;
+}
+
 /** Renders nothing once the system allows notifications. */
 export default function PushPermissionCard({
   style,
-}: {
-  style?: StyleProp<ViewStyle>;
-}): ReactElement | null {
+  onDismiss,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const permission = usePushPermission();
   const {needsSystemSettings, enablePush} = usePushPrompt();
@@ -49,6 +54,14 @@ export default function PushPermissionCard({
         )}
         onPress={enablePush}
       />
+      {onDismiss && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('notices.permission.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
     </Card>
   );
 }

@@ -61,7 +61,7 @@ export default function PrivacySection({
       />
       <LinkRow
         icon={Ban}
-        label={t('settings.privacy.blocked')}
+        label={t('blocks.title')}
         onPress={() => navigation.navigate('BlockedUsers')}
       />
     </SettingsSection>

@@ -13,12 +13,14 @@ import Screen from '../../../components/ui/Screen';
 import {useNow} from '../../../hooks/core/useNow';
 import {useInbox} from '../../../hooks/notices/useInbox';
 import {useOpenNotice} from '../../../hooks/notices/useOpenNotice';
+import {usePushOffer} from '../../../hooks/notices/usePushOffer';
 import {spacing} from '../../../styles/tokens';
 
 export default function NoticesScreen(): ReactElement {
   const {t} = useTranslation();
   const {state, unreadIds, markAllRead} = useInbox();
   const openNotice = useOpenNotice();
+  const pushOffer = usePushOffer();
   const now = useNow();
   return (
     <Screen
@@ -47,7 +49,14 @@ export default function NoticesScreen(): ReactElement {
             onPress={openNotice}
           />
         )}
-        ListHeaderComponent={<PushPermissionCard style={styles.permission} />}
+        ListHeaderComponent={
+          pushOffer.isOffered ? (
+            <PushPermissionCard
+              style={styles.permission}
+              onDismiss={pushOffer.dismissOffer}
+            />
+          ) : null
+        }
         emptyState={
           <EmptyState
             icon={Bell}

@@ -32,19 +32,7 @@ export default function DeleteAccountScreen(): ReactElement {
     {name: 'erased', icon: Trash},
   ] as const;
   return (
-    <Screen
-      header={<Header title={t('settings.deletion.title')} />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            variant="danger"
-            label={t('settings.deletion.submit')}
-            isLoading={deletion.isPending}
-            onPress={form.handleSubmit(deletion.run)}
-          />
-        </>
-      }>
+    <Screen header={<Header title={t('settings.deletion.title')} />}>
       <ScrollContent>
         <Typography role="heading" variant="title">
           {t('settings.deletion.warning')}
@@ -75,6 +63,13 @@ export default function DeleteAccountScreen(): ReactElement {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
+        />
+        <FormError control={form.control} />
+        <Button
+          variant="danger"
+          label={t('settings.deletion.submit')}
+          isLoading={deletion.isPending}
+          onPress={form.handleSubmit(deletion.run)}
         />
       </ScrollContent>
     </Screen>

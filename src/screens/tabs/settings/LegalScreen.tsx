@@ -31,9 +31,12 @@ export default function LegalScreen({
     ];
   const {title, summary, sections, operatorHeading} = legalDocument[language];
   return (
-    <Screen header={<Header title={title} />}>
+    <Screen header={<Header />}>
       <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
         <Column>
+          <Typography role="heading" variant="hero">
+            {title}
+          </Typography>
           <Typography variant="lead">{summary}</Typography>
           <Typography variant="meta" color="muted">
             {t('settings.legal.version', {
