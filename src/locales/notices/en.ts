@@ -82,8 +82,7 @@ export default {
     verificationApproved: 'Your club is verified.',
     verificationRejected: "Your club wasn't verified. See why.",
     endorsementReceived: '{{name}} endorsed you.',
-    endorsementPendingReview:
-      'An endorsement you received is waiting for review.',
+    endorsementPendingReview: 'An endorsement you gave is waiting for review.',
     followReceived: '{{name}} started following you.',
     likeReceived: '{{name}} liked your share.',
     commentReceived: '{{name}} commented on your share.',

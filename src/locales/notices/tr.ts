@@ -83,7 +83,7 @@ export default {
     verificationApproved: 'Kulübün doğrulandı.',
     verificationRejected: 'Kulübün doğrulanmadı. Gerekçeye bak.',
     endorsementReceived: '{{name}} sana puan verdi.',
-    endorsementPendingReview: 'Aldığın bir puan inceleme bekliyor.',
+    endorsementPendingReview: 'Verdiğin bir puan incelemeyi bekliyor.',
     followReceived: '{{name}} seni takip etmeye başladı.',
     likeReceived: '{{name}} paylaşımını beğendi.',
     commentReceived: '{{name}} paylaşımına yorum yaptı.',
