@@ -11,7 +11,7 @@ import {readRoster} from './listRoster';
 import {readRosterState} from './rosterStore';
 
 /** Returns null if `clubId` is not a club that `viewer` may see. */
-export async function readClubPage(
+async function readClubPage(
   db: Firestore,
   viewer: Viewer,
   clubId: string,

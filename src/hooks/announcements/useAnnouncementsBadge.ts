@@ -1,13 +1,16 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {NOTICE_KINDS} from '../../../domain/notices/types';
+import {getMyApplicationsResource} from '../../services/announcements/resources';
 import {CLUB_QUERY_KEYS} from '../../services/clubs/resources';
 import {useIsClubManager} from '../accounts/useAccount';
+import {usePagedResource} from '../core/useResource';
 import {useTargetNotices, useUnreadNotices} from '../notices/useUnreadNotices';
 
 /**
  * Returns the Announcements tab's badge count. The tab bar is always mounted, so
- * this also refreshes club and application queries when a notice reports a change.
+ * this also keeps "My applications" in the mirror, and refreshes the club
+ * queries when a notice reports a change.
  */
 export function useAnnouncementsBadge(): number {
   const queryClient = useQueryClient();
@@ -17,6 +20,7 @@ export function useAnnouncementsBadge(): number {
     ({kind}) => NOTICE_KINDS[kind].topic === 'clubs',
   );
   const latestNoticeTime = notices[0]?.createdAt;
+  usePagedResource(isManager ? null : getMyApplicationsResource());
   useEffect(() => {
     if (latestNoticeTime !== undefined) {
       CLUB_QUERY_KEYS.forEach(queryKey =>

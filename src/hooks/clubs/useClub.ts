@@ -42,6 +42,12 @@ export function useManagesClub(clubId: string): boolean {
   return account?.id === clubId && account.accountState === 'active';
 }
 
+/**
+ * Returns the Club tab's badge count. The tab bar is always mounted, so this
+ * also keeps the manager's club and its page in the mirror.
+ */
 export function useClubBadge(): number {
+  useResource(getClubPageResource(useAccount().id));
+  useOwnClub();
   return useTargetNotices('club').length;
 }
