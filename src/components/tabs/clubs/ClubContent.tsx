@@ -14,7 +14,12 @@ import MembershipCard from './MembershipCard';
 import RosterPreview from './RosterPreview';
 import ViewerActions from './ViewerActions';
 
-export default function ClubContent({page}: {page: ClubPage}): ReactElement {
+interface Props {
+  page: ClubPage;
+  onRefresh(): Promise<unknown>;
+}
+
+export default function ClubContent({page, onRefresh}: Props): ReactElement {
   const {t} = useTranslation();
   const {profile, announcements, rosterStatus} = page;
   const clubId = profile.userId;
@@ -36,5 +41,7 @@ export default function ClubContent({page}: {page: ClubPage}): ReactElement {
       <SectionHeading title={t('profiles.shares')} />
     </Column>
   );
-  return <ProfileShareList authorId={clubId} header={header} />;
+  return (
+    <ProfileShareList authorId={clubId} header={header} onRefresh={onRefresh} />
+  );
 }

@@ -37,7 +37,7 @@ export default function ClubScreen({
     }
     return (
       <ResourceView state={state}>
-        {page => <ClubContent page={page} />}
+        {page => <ClubContent page={page} onRefresh={state.refetch} />}
       </ResourceView>
     );
   };

@@ -36,7 +36,7 @@ export default function OwnClubScreen(): ReactElement {
         />
       }>
       <ResourceView state={state}>
-        {page => <ClubContent page={page} />}
+        {page => <ClubContent page={page} onRefresh={state.refetch} />}
       </ResourceView>
     </Screen>
   );
