@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 import {LANGUAGES} from './language';
-import {cleanLine, cleanText} from './text';
+import {sanitizeLine, sanitizeText} from './text';
 import {isCalendarDate} from './time';
 import {toIssueMessage} from './validation';
 
@@ -38,7 +38,7 @@ export const emailSchema = z
   .string()
   .max(MAX_EMAIL_LENGTH, toIssueMessage('emailInvalid'))
   // A Turkish keyboard capitalises "i" as "İ", which toLowerCase does not reverse.
-  .transform(text => cleanLine(text).replace(/İ/g, 'i').toLowerCase())
+  .transform(text => sanitizeLine(text).replace(/İ/g, 'i').toLowerCase())
   .pipe(z.string().email(toIssueMessage('emailInvalid')));
 
 export interface TextOptions {
@@ -63,7 +63,7 @@ export function createTextSchema({
   return z
     .string()
     .max(maxLength * RAW_LENGTH_FACTOR, tooLongMessage)
-    .transform(isMultiline ? cleanText : cleanLine)
+    .transform(isMultiline ? sanitizeText : sanitizeLine)
     .pipe(
       z
         .string()

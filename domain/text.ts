@@ -1,6 +1,6 @@
 /** Returns `text` without case, diacritics or repeated whitespace, for comparison. */
 export function searchKey(text: string): string {
-  return cleanLine(
+  return sanitizeLine(
     text
       .normalize('NFKD')
       .toLowerCase()
@@ -18,7 +18,7 @@ const INVISIBLE_CHARACTERS =
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** Normalises typed or pasted text and keeps its line breaks. */
-export function cleanText(text: string): string {
+export function sanitizeText(text: string): string {
   return text
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_CHARACTERS, '')
@@ -28,13 +28,13 @@ export function cleanText(text: string): string {
 }
 
 /** Normalises typed or pasted text to one line with single spaces. */
-export function cleanLine(text: string): string {
-  return cleanText(text).replace(/\s+/g, ' ');
+export function sanitizeLine(text: string): string {
+  return sanitizeText(text).replace(/\s+/g, ' ');
 }
 
 /** Returns the upper-case first letters of the first and last words of `name`. */
 export function getInitials(name: string): string {
-  const letters = cleanLine(name)
+  const letters = sanitizeLine(name)
     .split(' ')
     .map(word => Array.from(word)[0] ?? '');
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;

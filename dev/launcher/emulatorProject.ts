@@ -1,4 +1,4 @@
-import {mkdir, readdir, readFile, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import * as esbuild from 'esbuild';
 import {HOST} from '../environment';
@@ -10,17 +10,8 @@ async function writeJson(filePath: string, value: unknown): Promise<void> {
   await writeFile(filePath, JSON.stringify(value, null, 2));
 }
 
-/** Returns firestore.rules with the files of rules/ inserted into its outer match block. */
-export async function readRules(): Promise<string> {
-  const names = await readdir('rules').catch(() => []);
-  const parts = await Promise.all(
-    names.map(name => readFile(`rules/${name}`, 'utf8')),
-  );
-  const rules = await readFile('firestore.rules', 'utf8');
-  return rules.replace(
-    / {2}}\n}\n$/,
-    ending => `\n${parts.join('\n')}${ending}`,
-  );
+export function readRules(): Promise<string> {
+  return readFile('firestore.rules', 'utf8');
 }
 
 async function buildFunctions(

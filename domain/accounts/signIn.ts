@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 import {emailSchema, languageSchema} from '../schemas';
-import {cleanText} from '../text';
+import {sanitizeText} from '../text';
 import {MINUTE_MS} from '../time';
 import {toIssueMessage} from '../validation';
 
@@ -10,7 +10,7 @@ export const MAX_CODE_ATTEMPTS = 5;
 
 /** Removes the spaces and hyphens of a pasted code. */
 export function cleanCode(text: string): string {
-  return cleanText(text).replace(/[\s-]/g, '');
+  return sanitizeText(text).replace(/[\s-]/g, '');
 }
 
 export const codeSchema = z

@@ -1,4 +1,6 @@
+import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Fragment} from 'react';
 import NoticesProvider from '../components/app/NoticesProvider';
 import {
   useAccountPhase,
@@ -34,6 +36,13 @@ function useHasAccount(): boolean {
 export const AppStack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
   layout: ({children}) => <NoticesProvider>{children}</NoticesProvider>,
+  // Navigating to the current screen with other parameters must not keep its state.
+  screenLayout: ({route, children}) => (
+    <Fragment
+      key={route.name === 'Tabs' ? route.key : JSON.stringify(route.params)}>
+      {children}
+    </Fragment>
+  ),
   groups: {
     SignedOut: {
       if: createPhaseCondition('signedOut'),
@@ -79,8 +88,10 @@ export const AppStack = createNativeStackNavigator({
   },
 });
 
-type AppStackType = typeof AppStack;
+type AppParamList = StaticParamList<typeof AppStack>;
 
-declare module '@react-navigation/core' {
-  interface RootNavigator extends AppStackType {}
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
-import {cleanLine, getInitials, searchKey} from '../../domain/text';
+import {sanitizeLine, getInitials, searchKey} from '../../domain/text';
 import {assertProperty} from '../support/property';
 
 const turkishText = fc.string({
@@ -40,13 +40,13 @@ describe('searchKey', () => {
   });
 });
 
-describe('cleanLine', () => {
+describe('sanitizeLine', () => {
   it('removes invisible characters of pasted text', () => {
-    assert.equal(cleanLine('\ufeffAli\u200b \u202eKaya\r\n'), 'Ali Kaya');
+    assert.equal(sanitizeLine('\ufeffAli\u200b \u202eKaya\r\n'), 'Ali Kaya');
   });
 
   it('keeps a joined emoji', () => {
-    assert.equal(cleanLine('🏃‍♀️'), '🏃‍♀️');
+    assert.equal(sanitizeLine('🏃‍♀️'), '🏃‍♀️');
   });
 });
 

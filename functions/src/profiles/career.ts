@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {ParsedInput} from '../../../domain/commands';
 import {sortCareerRows, type CareerRow} from '../../../domain/profiles/career';
 import type {Profile} from '../../../domain/profiles/types';
-import {cleanLine} from '../../../domain/text';
+import {sanitizeLine} from '../../../domain/text';
 import type {Viewer} from '../../../domain/visibility';
 import {readViewer} from '../accounts/store';
 import {readConfirmedClubIds} from '../clubs/rosterQueries';
@@ -37,7 +37,7 @@ export async function readCareerRows(
         }
       : {
           ...entry,
-          clubName: maskPublicText(cleanLine(entry.clubName), player),
+          clubName: maskPublicText(sanitizeLine(entry.clubName), player),
           clubId: null,
           isConfirmed: false,
         };

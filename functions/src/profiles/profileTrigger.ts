@@ -1,7 +1,7 @@
 import {MAX_NAME_LENGTH} from '../../../domain/limits';
 import {MAX_BIO_LENGTH} from '../../../domain/profiles/details';
 import type {Profile} from '../../../domain/profiles/types';
-import {cleanLine, cleanText} from '../../../domain/text';
+import {sanitizeLine, sanitizeText} from '../../../domain/text';
 import type {DocumentEvent} from '../core/area';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/firestore';
@@ -22,11 +22,11 @@ const FALLBACK_NAME = '?';
 function sanitiseText(profile: Profile): Pick<Profile, 'displayName' | 'bio'> {
   return {
     displayName:
-      maskPublicText(cleanLine(profile.displayName), profile).slice(
+      maskPublicText(sanitizeLine(profile.displayName), profile).slice(
         0,
         MAX_NAME_LENGTH,
       ) || FALLBACK_NAME,
-    bio: maskPublicText(cleanText(profile.bio), profile).slice(
+    bio: maskPublicText(sanitizeText(profile.bio), profile).slice(
       0,
       MAX_BIO_LENGTH,
     ),

@@ -5,7 +5,7 @@ import {PROFILE_LABELS} from '../../../domain/profiles/labels';
 import {getProfilePath} from '../../../domain/profiles/profile';
 import type {Profile} from '../../../domain/profiles/types';
 import {idSchema} from '../../../domain/schemas';
-import {cleanLine, getInitials} from '../../../domain/text';
+import {sanitizeLine, getInitials} from '../../../domain/text';
 import {VISITOR} from '../../../domain/visibility';
 import {
   createContext,
@@ -76,7 +76,7 @@ function renderPreviewTags(
   const url = `${config.publicUrl}/${getProfilePath(profile)}`;
   const description = [
     formatSubtitle(profile, language),
-    cleanLine(profile.bio),
+    sanitizeLine(profile.bio),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -6,7 +6,7 @@ import {
   type ShareContent,
 } from '../../../domain/feed/share';
 import type {ShareKind} from '../../../domain/feed/types';
-import {cleanText} from '../../../domain/text';
+import {sanitizeText} from '../../../domain/text';
 import {
   copyPreparedFile,
   type PreparedFile,
@@ -93,7 +93,7 @@ export function useShareForm(draftSequence?: number): ShareFormState {
     onRefusal: refusal => setFormRefusal(form, refusal),
   });
   const allowExit = useDiscardGuard(
-    cleanText(text) !== (entry?.payload.text ?? '') ||
+    sanitizeText(text) !== (entry?.payload.text ?? '') ||
       file?.byteCount !== entry?.payload.file?.byteCount,
   );
 

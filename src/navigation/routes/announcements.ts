@@ -5,7 +5,6 @@ import AnnouncementsScreen from '../../screens/tabs/announcements/AnnouncementsS
 import CreateAnnouncementScreen from '../../screens/tabs/announcements/CreateAnnouncementScreen';
 import EditAnnouncementScreen from '../../screens/tabs/announcements/EditAnnouncementScreen';
 import MakeOfferScreen from '../../screens/tabs/announcements/MakeOfferScreen';
-import {identifyByParam} from '../screenId';
 import {createTabOptions} from '../tabOptions';
 
 export const announcementsRoutes = {
@@ -24,7 +23,6 @@ export const announcementsRoutes = {
     Announcement: {
       screen: AnnouncementScreen,
       linking: 'announcement/:announcementId',
-      getId: identifyByParam('announcementId'),
     },
     CreateAnnouncement: CreateAnnouncementScreen,
     EditAnnouncement: {

@@ -7,7 +7,6 @@ import ClubVerificationScreen from '../../screens/tabs/clubs/ClubVerificationScr
 import EditClubScreen from '../../screens/tabs/clubs/EditClubScreen';
 import OwnClubScreen from '../../screens/tabs/clubs/OwnClubScreen';
 import RosterScreen from '../../screens/tabs/clubs/RosterScreen';
-import {identifyByParam} from '../screenId';
 import {createTabOptions} from '../tabOptions';
 
 export const clubsRoutes = {
@@ -28,12 +27,10 @@ export const clubsRoutes = {
     Club: {
       screen: ClubScreen,
       linking: getLinkPath('club', ':clubId'),
-      getId: identifyByParam('clubId'),
     },
     Roster: {
       screen: RosterScreen,
       linking: 'roster/:clubId',
-      getId: identifyByParam('clubId'),
     },
   },
 };

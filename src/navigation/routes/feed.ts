@@ -2,7 +2,6 @@ import House from 'lucide-react-native/icons/house';
 import CommentsScreen from '../../screens/tabs/feed/CommentsScreen';
 import ComposeShareScreen from '../../screens/tabs/feed/ComposeShareScreen';
 import FeedScreen from '../../screens/tabs/feed/FeedScreen';
-import {identifyByParam} from '../screenId';
 import {createTabOptions} from '../tabOptions';
 
 export const feedRoutes = {
@@ -18,8 +17,6 @@ export const feedRoutes = {
     Comments: {
       screen: CommentsScreen,
       linking: 'comments/:shareId',
-      getId: identifyByParam('shareId'),
     },
   },
-  public: {},
 };

@@ -7,7 +7,6 @@ import EditMatchScreen from '../../screens/tabs/matches/EditMatchScreen';
 import MatchAlertsScreen from '../../screens/tabs/matches/MatchAlertsScreen';
 import MatchesScreen from '../../screens/tabs/matches/MatchesScreen';
 import MatchScreen from '../../screens/tabs/matches/MatchScreen';
-import {identifyByParam} from '../screenId';
 import {createTabOptions} from '../tabOptions';
 
 export const matchesRoutes = {
@@ -27,7 +26,6 @@ export const matchesRoutes = {
     Match: {
       screen: MatchScreen,
       linking: getLinkPath('match', ':matchId'),
-      getId: identifyByParam('matchId'),
     },
     CreateMatch: CreateMatchScreen,
     EditMatch: {screen: EditMatchScreen, linking: 'edit-match/:matchId'},

@@ -2,7 +2,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useMessagesBadge} from '../../hooks/messages/useInbox';
 import ConversationScreen from '../../screens/tabs/messages/ConversationScreen';
 import MessagesScreen from '../../screens/tabs/messages/MessagesScreen';
-import {identifyByParam} from '../screenId';
 import {createTabOptions} from '../tabOptions';
 
 export const messagesRoutes = {
@@ -21,7 +20,6 @@ export const messagesRoutes = {
     Conversation: {
       screen: ConversationScreen,
       linking: 'chat/:conversationId',
-      getId: identifyByParam('conversationId'),
     },
   },
 };

@@ -4,7 +4,6 @@ import ModerationActionScreen from '../../screens/tabs/moderation/ModerationActi
 import ModerationHistoryScreen from '../../screens/tabs/moderation/ModerationHistoryScreen';
 import ModerationScreen from '../../screens/tabs/moderation/ModerationScreen';
 import ReportCaseScreen from '../../screens/tabs/moderation/ReportCaseScreen';
-import {identifyByParam} from '../screenId';
 
 export const moderationRoutes = {
   suspended: {Suspended: SuspendedScreen},
@@ -18,18 +17,15 @@ export const moderationRoutes = {
       if: useIsModerator,
       screen: ReportCaseScreen,
       linking: 'moderation/cases/:caseId',
-      getId: identifyByParam('caseId'),
     },
     ModerationHistory: {
       if: useIsModerator,
       screen: ModerationHistoryScreen,
       linking: 'moderation/history',
-      getId: identifyByParam('subjectId'),
     },
     ModerationAction: {
       screen: ModerationActionScreen,
       linking: 'moderation-action/:actionId',
-      getId: identifyByParam('actionId'),
     },
   },
 };
