@@ -6,6 +6,7 @@ import {seedFeed} from './feed';
 import {seedMatches} from './matches';
 import {seedMessages} from './messages';
 import {seedModeration} from './moderation';
+import {markOldNoticesRead} from './notices';
 import {seedProfiles} from './profiles';
 
 /** Creates the sample data through the server's own commands. */
@@ -19,4 +20,5 @@ export async function seedSampleWorld(server: LocalServer): Promise<void> {
   await seedEndorsements(world);
   await seedModeration(world);
   await server.runBackgroundWork();
+  await markOldNoticesRead(world);
 }

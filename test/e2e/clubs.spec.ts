@@ -28,13 +28,13 @@ test('check 10: a shortlisted and then offered application shows as offered', as
   await manager.pressButton('New opening');
   await manager.selectOption('Position', 'Winger');
   await manager.getField('Description').fill('Call 0532 123 45 67');
-  await manager.pressButton('Post announcement');
+  await manager.pressButton('Post opening');
   await expect(
     manager.getText("A phone number or e-mail address can't go here."),
   ).toBeVisible();
   await manager.auditScreen('announcement-form');
   await manager.getField('Description').fill('We need a left-footed winger.');
-  await manager.pressButton('Post announcement');
+  await manager.pressButton('Post opening');
   await expect(manager.getText('No applicants here')).toBeVisible();
 
   await player.selectTab('Openings');
@@ -61,7 +61,7 @@ test('check 10: a shortlisted and then offered application shows as offered', as
 
   await test.step('closing asks first and counts the open application', async () => {
     await manager.pressButton('More actions');
-    await manager.pressDialogButton('Close announcement');
+    await manager.pressDialogButton('Close opening');
     await expect(
       manager.getText(/^1 open application will be rejected/),
     ).toBeVisible();

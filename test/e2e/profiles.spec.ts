@@ -109,7 +109,7 @@ test('a player edits their profile and career, offline too', async ({
     await phone.getField('About you').fill('Left-footed and quick.');
     await phone.pressButton('Save');
     await expect(
-      phone.getText('Profile change · Waiting to be sent'),
+      phone.getText('Profile change · Waiting to send'),
     ).toBeVisible();
     await expect(phone.getText('182 cm')).toBeVisible();
     await phone.goOnline();

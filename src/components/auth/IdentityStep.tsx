@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {POSITIONS} from '../../../domain/profiles/positions';
 import type {Onboarding} from '../../hooks/accounts/useOnboarding';
+import {getPositionOptions} from '../../utils/positionOptions';
 import ChipGroup from '../ui/ChipGroup';
 import CityField from '../ui/CityField';
 import FormControl from '../ui/FormControl';
@@ -40,10 +40,7 @@ export default function IdentityStep({
               {...props}
               label={t('accounts.identity.positions')}
               hint={t('accounts.identity.positionsHint')}
-              options={POSITIONS.map(value => ({
-                value,
-                label: t(`common.positions.${value}`),
-              }))}
+              options={getPositionOptions()}
             />
           )}
         </FormControl>

@@ -24,7 +24,7 @@ export default function Checkbox({
         aria-checked={value}
         label={label}
         description={description}
-        trailing={<Tick state={value ? 'selected' : 'empty'} />}
+        trailing={<Tick isSquare state={value ? 'selected' : 'empty'} />}
         onPress={() => onChange(!value)}
       />
       <ErrorText message={error} />

@@ -41,14 +41,19 @@ export default function Header({
       <View style={commonStyles.fill}>
         {children}
         {title !== undefined && (
-          <Typography
-            role="heading"
-            variant="heading"
-            align="center"
-            numberOfLines={1}
-            style={{marginLeft: actionsWidth - sizes.touchTarget}}>
-            {title}
-          </Typography>
+          <Row gap="none" justify="center">
+            <View
+              style={[styles.spacer, {width: actionsWidth - sizes.touchTarget}]}
+            />
+            <Typography
+              role="heading"
+              variant="heading"
+              align="center"
+              numberOfLines={2}
+              style={styles.title}>
+              {title}
+            </Typography>
+          </Row>
         )}
       </View>
       <Row
@@ -64,5 +69,8 @@ export default function Header({
 
 const styles = StyleSheet.create({
   header: {minHeight: sizes.header, paddingHorizontal: spacing.xs},
+  // Centres the title on the screen, and shrinks before the title wraps.
+  spacer: {flexShrink: 1},
+  title: {maxWidth: '100%'},
   actions: {minWidth: sizes.touchTarget},
 });

@@ -4,12 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ProfileSummary} from '../../../domain/profiles/types';
 import {commonStyles} from '../../styles/commonStyles';
-import {spacing, type avatarSizes} from '../../styles/tokens';
+import {spacing, avatarSizes} from '../../styles/tokens';
 import {formatRole, joinDetails} from '../../utils/formatProfile';
 import Avatar from './Avatar';
 import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
+import TrailingRow from './TrailingRow';
 import Typography from './Typography';
 
 interface Props {
@@ -25,7 +26,7 @@ interface Props {
 export default function ProfileRow({
   profile,
   subtitle = joinDetails(formatRole(profile), profile.city),
-  avatarSize,
+  avatarSize = 'row',
   trailing,
   onPress,
 }: Props): ReactElement {
@@ -54,7 +55,9 @@ export default function ProfileRow({
     </>
   );
   return (
-    <Row>
+    <TrailingRow
+      trailing={trailing}
+      leadingWidth={avatarSizes[avatarSize] + spacing.md}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.identity}>
           {content}
@@ -62,14 +65,12 @@ export default function ProfileRow({
       ) : (
         <View style={styles.identity}>{content}</View>
       )}
-      {trailing}
-    </Row>
+    </TrailingRow>
   );
 }
 
 const styles = StyleSheet.create({
   identity: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, ScrollView} from 'react-native';
+import {useIsLargeText} from '../../hooks/core/useIsLargeText';
 import {commonStyles} from '../../styles/commonStyles';
 import {colors, sizes, spacing} from '../../styles/tokens';
 import CountBadge from './CountBadge';
 import Icon, {type IconGlyph} from './Icon';
-import Row from './Row';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   icon?: IconGlyph;
@@ -22,18 +22,22 @@ interface Props<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** Text tabs with an underline. */
+/** Text tabs with an underline. They scroll if their labels do not fit. */
 export default function SegmentTabs<Value extends string>({
   segments,
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row
+    <ScrollView
+      horizontal
       role="tablist"
-      gap="none"
-      align="stretch"
-      style={commonStyles.borderBottom}>
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[commonStyles.borderBottom, styles.viewport]}
+      contentContainerStyle={styles.tabs}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         const color = isSelected ? 'ink' : 'muted';
@@ -44,12 +48,10 @@ export default function SegmentTabs<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
             style={styles.tab}>
-            {segment.icon && <Icon glyph={segment.icon} color={color} />}
-            <Typography
-              variant="bodyStrong"
-              color={color}
-              align="center"
-              style={commonStyles.shrink}>
+            {segment.icon && !isLargeText && (
+              <Icon glyph={segment.icon} color={color} />
+            )}
+            <Typography variant="bodyStrong" color={color}>
               {segment.label}
             </Typography>
             <CountBadge
@@ -60,18 +62,20 @@ export default function SegmentTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: {flexGrow: 0, flexShrink: 0},
+  tabs: {flexGrow: 1},
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
   },
   underline: {
     position: 'absolute',

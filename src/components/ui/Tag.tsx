@@ -11,11 +11,9 @@ const TONES = {
   danger: {background: 'danger', foreground: 'canvas'},
 } as const;
 
-export type TagTone = keyof typeof TONES;
-
 interface Props {
   label: string;
-  tone?: TagTone;
+  tone?: keyof typeof TONES;
   icon?: IconGlyph;
 }
 

@@ -8,11 +8,23 @@ import Icon from './Icon';
 
 export type TickState = 'empty' | 'selected' | 'done' | 'current' | 'failed';
 
-/** The round mark of a choice or of a timeline step. */
-export default function Tick({state}: {state: TickState}): ReactElement {
+interface Props {
+  state: TickState;
+  /** Tells a checkbox from a radio button. */
+  isSquare?: boolean;
+}
+
+/** The mark of a choice or of a timeline step. */
+export default function Tick({state, isSquare = false}: Props): ReactElement {
   const hasGlyph = state !== 'empty' && state !== 'current';
   return (
-    <View style={[commonStyles.center, styles.circle, styles[state]]}>
+    <View
+      style={[
+        commonStyles.center,
+        styles.circle,
+        styles[state],
+        isSquare && styles.square,
+      ]}>
       {hasGlyph && (
         <Icon
           glyph={state === 'failed' ? X : Check}
@@ -28,6 +40,7 @@ export default function Tick({state}: {state: TickState}): ReactElement {
 
 const styles = StyleSheet.create({
   circle: {width: sizes.tick, height: sizes.tick, borderRadius: radii.round},
+  square: {borderRadius: radii.tag},
   empty: {borderWidth: sizes.outline, borderColor: colors.outline},
   selected: {backgroundColor: colors.accent},
   done: {backgroundColor: colors.ink},

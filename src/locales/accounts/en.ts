@@ -69,7 +69,7 @@ export default {
     guardianEmail: "Guardian's e-mail",
     privacyTitle: 'About your data',
     privacySummary:
-      'We use your e-mail for sign-in and notices, and your birth date for the age rules; neither is shown to anyone. Your data is stored on servers outside Turkey. You can download it or delete your account in Settings.',
+      'We use your e-mail for sign-in and notifications, and your birth date for the age rules; neither is shown to anyone. Your data is stored on servers outside Turkey. You can download it or delete your account in Settings.',
     acceptTerms: 'I accept the Terms of Use',
     submit: 'Create my account',
   },

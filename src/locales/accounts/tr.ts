@@ -20,7 +20,7 @@ export default {
     resend: 'Yeni kod gönder',
     resent: 'Yeni kod gönderildi.',
     spamHint:
-      'Kod gelmediyse gereksiz klasörüne bak ya da geri dönüp adresini kontrol et.',
+      'Kod gelmediyse spam klasörüne bak ya da geri dönüp adresini kontrol et.',
   },
   birthDate: {
     title: 'Doğum tarihin ne?',
@@ -68,7 +68,7 @@ export default {
     guardianEmail: 'Velinin e-postası',
     privacyTitle: 'Verilerin hakkında',
     privacySummary:
-      'E-postanı giriş ve bildirimler, doğum tarihini yaş kuralları için işleriz; ikisi de kimseye gösterilmez. Verilerin Türkiye dışındaki sunucularda saklanır. Ayarlar’dan verilerini indirebilir, hesabını silebilirsin.',
+      'E-postanı giriş ve bildirimler için, doğum tarihini yaş kuralları için kullanırız; ikisi de kimseye gösterilmez. Verilerin Türkiye dışındaki sunucularda saklanır. Ayarlar’dan verilerini indirebilir, hesabını silebilirsin.',
     acceptTerms: 'Kullanım Koşulları’nı kabul ediyorum',
     submit: 'Hesabımı oluştur',
   },

@@ -2,16 +2,16 @@ import type {AnnouncementsRefusalCode} from '../../../domain/announcements/refus
 import type tr from './tr';
 
 export default {
-  title: 'Announcement',
-  open: 'Open announcements',
+  title: 'Opening',
+  open: 'Open positions',
   closed: 'Closed',
   closedTag: 'Closed',
   hiddenTag: 'Hidden',
   myApplications: 'My applications',
   yourApplication: 'Your application',
   create: 'New opening',
-  post: 'Post announcement',
-  edit: 'Edit announcement',
+  post: 'Post opening',
+  edit: 'Edit opening',
   wanted: '{{position}} wanted',
   apply: 'Apply',
   applied: 'Application sent.',
@@ -19,7 +19,6 @@ export default {
     'The club sees your profile and age. Your contact details stay private.',
   unverifiedHint: "This club hasn't been verified with documents yet.",
   fields: {
-    position: 'Position',
     description: 'Description',
     descriptionHint:
       'Describe the league, the training days and the player you need. No phone numbers or e-mail addresses.',
@@ -27,7 +26,7 @@ export default {
   filters: {
     allCities: 'All cities',
     allPositions: 'All positions',
-    clear: 'Show all announcements',
+    clear: 'Show all openings',
   },
   counts: {
     total_one: '{{count}} application',
@@ -38,15 +37,15 @@ export default {
     accepted: '{{count}}\u00a0accepted',
   },
   close: {
-    action: 'Close announcement',
-    title: 'Close this announcement?',
+    action: 'Close opening',
+    title: 'Close this opening?',
     noApplications:
-      "It has no open applications. A closed announcement can't be reopened.",
+      "It has no open applications. A closed opening can't be reopened.",
     message_one:
-      "{{count}} open application will be rejected, even if it has an offer. A closed announcement can't be reopened.",
+      "{{count}} open application will be rejected, even if it has an offer. A closed opening can't be reopened.",
     message_other:
-      "{{count}} open applications will be rejected, unanswered offers included. A closed announcement can't be reopened.",
-    done: 'Announcement closed.',
+      "{{count}} open applications will be rejected, unanswered offers included. A closed opening can't be reopened.",
+    done: 'Opening closed.',
   },
   states: {
     submitted: 'Submitted',
@@ -61,7 +60,7 @@ export default {
     shortlist: 'You were shortlisted',
     offer: 'The club made an offer',
     reject: 'The club said no',
-    close: 'Announcement closed',
+    close: 'Opening closed',
     withdraw: 'You withdrew',
     accept: 'You accepted the offer',
     decline: 'You declined the offer',
@@ -85,7 +84,7 @@ export default {
   confirm: {
     withdraw: {
       title: 'Withdraw your application?',
-      message: "You can't apply to this announcement again.",
+      message: "You can't apply to this opening again.",
     },
     decline: {
       title: 'Decline the offer?',
@@ -100,8 +99,6 @@ export default {
     title: 'Applicants',
     new: 'New',
     declined: 'Declined the offer',
-    age: 'Age {{age}}',
-    minor: 'Under 18',
   },
   offer: {
     send: 'Send offer',
@@ -119,22 +116,22 @@ export default {
   },
   empty: {
     open: {
-      title: 'No matching announcements',
+      title: 'No matching openings',
       message: 'Try another city or position.',
     },
-    club: 'No open announcements right now.',
+    club: 'No openings right now.',
     ownOpen: {
-      title: 'You have no open announcements',
+      title: 'You have no openings',
       message: 'Post the position you need, and applications collect here.',
     },
     ownClosed: {
-      title: 'No closed announcements',
-      message: 'Announcements that you close stay here with their applicants.',
+      title: 'No closed openings',
+      message: 'Openings that you close stay here with their applicants.',
     },
     applications: {
       title: 'No applications yet',
-      message: 'Apply to an announcement and follow each step here.',
-      action: 'Browse announcements',
+      message: 'Apply to an opening and follow each step here.',
+      action: 'Browse openings',
     },
     applicants: {
       title: 'No applicants here',
@@ -144,11 +141,11 @@ export default {
 } satisfies typeof tr;
 
 export const refusals: Record<AnnouncementsRefusalCode, string> = {
-  alreadyApplied: 'You can apply to an announcement only once.',
-  announcementClosed: 'This announcement is closed.',
-  announcementNotAvailable: "This announcement isn't available.",
+  alreadyApplied: 'You can apply to an opening only once.',
+  announcementClosed: 'This opening is closed.',
+  announcementNotAvailable: "This opening isn't available.",
   announcementPositionLocked:
-    "The position can't change once players have applied. Post a new announcement.",
+    "The position can't change once players have applied. Post a new opening.",
   announcementPositionRequired: 'Choose a position.',
   applicationAlreadyOffered: 'This application already has an offer.',
   applicationEnded: 'This application has already been decided.',

@@ -15,10 +15,9 @@ export default {
   apply: 'Başvur',
   applied: 'Başvurun gönderildi.',
   applyHint:
-    'Kulüp profilini ve yaşını görür. İletişim bilgilerin gizli kalır.',
+    'Kulüp, profilini ve yaşını görür. İletişim bilgilerin gizli kalır.',
   unverifiedHint: 'Bu kulüp henüz belgeleriyle doğrulanmadı.',
   fields: {
-    position: 'Mevki',
     description: 'Açıklama',
     descriptionHint:
       'Ligi, antrenman günlerini ve aradığın oyuncuyu anlat. Telefon ya da e-posta yazma.',
@@ -58,7 +57,7 @@ export default {
     submit: 'Başvurdun',
     shortlist: 'Kısa listeye alındın',
     offer: 'Kulüp teklif gönderdi',
-    reject: 'Kulüp olumsuz yanıtladı',
+    reject: 'Kulüp olumsuz yanıt verdi',
     close: 'İlan kapandı',
     withdraw: 'Başvurunu geri çektin',
     accept: 'Teklifi kabul ettin',
@@ -98,8 +97,6 @@ export default {
     title: 'Başvurular',
     new: 'Yeni',
     declined: 'Teklifi reddetti',
-    age: '{{age}} yaş',
-    minor: '18 yaş altı',
   },
   offer: {
     send: 'Teklifi gönder',

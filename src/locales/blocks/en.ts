@@ -10,7 +10,7 @@ export default {
     block: {
       title: 'Block {{name}}?',
       message:
-        "They can't see your profile, write to you or join your matches. Following ends both ways, and they leave the coming matches that you organise. We don't tell them.",
+        "They can't see your profile, write to you or join your matches. Following ends both ways, and they leave the upcoming matches that you organise. We don't tell them.",
     },
     unblock: {
       title: 'Unblock this account?',

@@ -9,12 +9,12 @@ export default {
     block: {
       title: '{{name}} engellensin mi?',
       message:
-        'Profilini göremez, sana yazamaz ve maçlarına katılamaz. Takipleriniz biter, kurduğun yaklaşan maçlardan çıkarılır. Engellediğini ona söylemeyiz.',
+        'Profilini göremez, sana yazamaz ve maçlarına katılamaz. Birbirinizi takipten çıkarsınız; kurduğun yaklaşan maçlardan çıkarılır. Engellediğini ona söylemeyiz.',
     },
     unblock: {
       title: 'Engel kaldırılsın mı?',
       message:
-        '{{name}} profilini yeniden görebilir ve sana yazabilir. Biten takipler geri gelmez.',
+        '{{name}} profilini yeniden görebilir ve sana yazabilir. Eski takipleriniz geri gelmez.',
     },
   },
   done: {block: 'Engellendi.', unblock: 'Engel kaldırıldı.'},

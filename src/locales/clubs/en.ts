@@ -3,7 +3,6 @@ import type tr from './tr';
 
 export default {
   edit: 'Edit club',
-  settings: 'Settings',
   playerCount_one: '{{count}} player',
   playerCount_other: '{{count}} players',
   fields: {logo: 'Logo', name: 'Club name', bio: 'About the club'},
@@ -17,13 +16,11 @@ export default {
   },
   roster: {
     title: 'Roster',
-    seeAll: 'See all',
     manage: 'Manage',
     since: 'Since {{year}}',
     empty: 'No players to show',
-    emptyHint: 'Apply to an open announcement to join this roster.',
-    ownEmptyHint:
-      'Post an announcement, or invite a player from their profile.',
+    emptyHint: 'Apply to an opening to join this roster.',
+    ownEmptyHint: 'Post an opening, or invite a player from their profile.',
     member: "You're on this club's roster",
     leave: {
       action: 'Leave roster',

@@ -2,21 +2,19 @@ import type {ClubsRefusalCode} from '../../../domain/clubs/refusals';
 
 export default {
   edit: 'Kulübü düzenle',
-  settings: 'Ayarlar',
   playerCount_one: '{{count}} oyuncu',
   playerCount_other: '{{count}} oyuncu',
   fields: {logo: 'Logo', name: 'Kulüp adı', bio: 'Kulüp hakkında'},
   rename: {
     title: 'Kulübün adı değişsin mi?',
     verified:
-      'Doğrulama işareti kalkar. Yeniden doğrulanana kadar oyunculara PlayStyle desteği veremezsin.',
+      'Doğrulama işareti kalkar. Yeniden doğrulanana kadar oyunculara puan veremezsin.',
     pending:
       'İncelemedeki doğrulama başvurun iptal olur. Belgeleri yeniden göndermen gerekir.',
     confirm: 'Adı değiştir',
   },
   roster: {
     title: 'Kadro',
-    seeAll: 'Tümünü gör',
     manage: 'Yönet',
     since: 'Katılım {{year}}',
     empty: 'Gösterilecek oyuncu yok',
@@ -57,7 +55,7 @@ export default {
       none: {
         title: 'Kulübünü doğrula',
         message:
-          'Doğrulanmış kulüpler işaret taşır ve oyunculara PlayStyle desteği verebilir.',
+          'Doğrulanmış kulüpler doğrulama işareti alır ve oyunculara puan verebilir.',
       },
       pending: {
         title: 'Belgelerin inceleniyor',
@@ -89,7 +87,7 @@ export default {
     instructions:
       'Kulübün adını ve senin yetkini gösteren belgeleri ekle: tescil belgesi, faaliyet belgesi ya da yetki yazısı.',
     limits:
-      'PDF ya da görsel. En fazla {{maxCount}} belge, her biri en çok 10 MB.',
+      'PDF ya da görsel. En fazla {{maxCount}} belge, her biri 10 MB’a kadar.',
     privacy: 'Belgeleri yalnızca sen ve moderatörler açabilir.',
     addFile: 'Dosya ekle',
     remove: 'Kaldır',
@@ -98,13 +96,13 @@ export default {
   queue: {
     empty: {
       title: 'Bekleyen doğrulama yok',
-      message: 'Yeni başvurular en eskisi üstte olacak şekilde burada görünür.',
+      message: 'Yeni başvurular burada, eskiden yeniye sıralanır.',
     },
     approve: {
       action: 'Doğrula',
       title: '{{name}} doğrulansın mı?',
       message:
-        'Kulüp doğrulama işaretini alır ve oyunculara PlayStyle desteği verebilir. Belgelerdeki adın aynı olduğundan emin ol.',
+        'Kulüp doğrulama işaretini alır ve oyunculara puan verebilir. Belgelerdeki adın aynı olduğundan emin ol.',
       done: 'Kulüp doğrulandı.',
     },
     reject: {

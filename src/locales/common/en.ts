@@ -3,6 +3,7 @@ import type {CommonRefusalCode} from '../../../domain/refusalCodes';
 import type tr from './tr';
 
 export default {
+  age: 'Age {{age}}',
   back: 'Back',
   cancel: 'Cancel',
   checkFields: 'Check the marked fields.',
@@ -14,15 +15,18 @@ export default {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
+  minor: 'Under 18',
   more: 'More actions',
   noResults: 'No results. Try another spelling.',
   offlineHint: 'This refreshes by itself when you are back online.',
   player: 'Player',
+  position: 'Position',
   reconnecting: 'Reconnecting…',
   report: 'Report',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',
+  seeAll: 'See all',
   select: 'Choose',
   share: 'Share',
   verifiedClub: 'Verified club',
@@ -52,7 +56,8 @@ export default {
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',
     hoursAgo: '{{count}} h ago',
-    daysAgo: '{{count}} d ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
   },
   positions: PROFILE_LABELS.en.positions,
   positionCodes: {
@@ -84,7 +89,7 @@ export default {
     rosterInvitations: 'roster invitations a day',
     matchEdits: 'match edits a day',
     matches: 'new matches a day',
-    announcements: 'announcements a day',
+    announcements: 'openings a day',
     dataExports: 'data downloads a day',
   },
 } satisfies typeof tr;

@@ -24,6 +24,7 @@ const rateLimits: Record<RateLimitName, string> = {
 };
 
 export default {
+  age: '{{age}} yaş',
   back: 'Geri',
   cancel: 'Vazgeç',
   checkFields: 'İşaretli alanları kontrol et.',
@@ -35,15 +36,18 @@ export default {
   done: 'Tamam',
   edit: 'Düzenle',
   loading: 'Yükleniyor',
+  minor: '18 yaş altı',
   more: 'Diğer işlemler',
-  noResults: 'Sonuç yok. Başka bir yazımı dene.',
+  noResults: 'Sonuç yok. Farklı yazmayı dene.',
   offlineHint: 'Bağlantın gelince burası kendiliğinden yenilenir.',
   player: 'Oyuncu',
+  position: 'Mevki',
   reconnecting: 'Yeniden bağlanıyor…',
   report: 'Şikâyet et',
   retry: 'Tekrar dene',
   save: 'Kaydet',
   search: 'Ara',
+  seeAll: 'Tümünü gör',
   select: 'Seç',
   share: 'Paylaş',
   verifiedClub: 'Doğrulanmış kulüp',
@@ -73,7 +77,8 @@ export default {
     justNow: 'az önce',
     minutesAgo: '{{count}} dk önce',
     hoursAgo: '{{count}} sa önce',
-    daysAgo: '{{count}} gün önce',
+    daysAgo_one: '{{count}} gün önce',
+    daysAgo_other: '{{count}} gün önce',
   },
   positions: PROFILE_LABELS.tr.positions,
   positionCodes: {

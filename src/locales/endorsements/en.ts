@@ -36,7 +36,6 @@ export default {
   endorsers: {
     title: 'Endorsers',
     privacy: 'Only you can see who endorsed you.',
-    showAll: 'See all',
     emptyTitle: 'No endorsers yet',
     emptyMessage: 'Share your profile with the people you play with.',
   },

@@ -34,7 +34,6 @@ export default {
   endorsers: {
     title: 'Puan verenler',
     privacy: 'Kimin puan verdiğini yalnızca sen görürsün.',
-    showAll: 'Tümünü gör',
     emptyTitle: 'Henüz puan veren yok',
     emptyMessage: 'Profilini birlikte oynadıklarınla paylaş.',
   },

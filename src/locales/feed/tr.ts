@@ -2,7 +2,7 @@ import type {FeedRefusalCode} from '../../../domain/feed/refusals';
 
 export default {
   accountRequired:
-    'Beğenmek ve yorumları görmek için açık bir hesapla giriş yap.',
+    'Beğenmek ve yorumları görmek için etkin bir hesapla giriş yap.',
   comment: 'Yorum yap',
   commentCount_one: '{{count}} yorum',
   commentCount_other: '{{count}} yorum',

@@ -43,7 +43,7 @@ export default {
     cancelled: 'Cancelled',
   },
   relations: {
-    organiser: 'You organise',
+    organiser: "You're organising",
     approved: "You're in",
     pending: 'Awaiting approval',
     reserve: "You're a reserve",
@@ -74,7 +74,6 @@ export default {
   responder: {
     approved: 'Approved',
     inGoal: 'Will go in goal',
-    minor: 'Under 18',
     playedCount_zero: 'First match here',
     playedCount_one: '{{count}} match played',
     playedCount_other: '{{count}} matches played',

@@ -8,7 +8,7 @@ export default {
   myMatches: 'Maçlarım',
   create: 'Maç oluştur',
   edit: 'Maçı düzenle',
-  post: 'Maçı yayınla',
+  post: 'Maçı yayımla',
   dayPattern: 'D MMMM dddd',
   matchCount_one: '{{count}} maç',
   matchCount_other: '{{count}} maç',
@@ -72,7 +72,6 @@ export default {
   responder: {
     approved: 'Onaylandı',
     inGoal: 'Kaleye geçer',
-    minor: '18 yaş altı',
     playedCount_zero: 'Verkaç’ta ilk maçı',
     playedCount_one: '{{count}} maç oynadı',
     playedCount_other: '{{count}} maç oynadı',
@@ -124,7 +123,7 @@ export default {
     action: 'Tekrarla',
     message:
       '{{neighbourhood}}, aynı saha, aynı saat. Geçen maçta oynayanlara davet gider.',
-    confirm: 'Yayınla ve davet et',
+    confirm: 'Yayımla ve davet et',
   },
   filters: {
     title: 'Filtreler',
@@ -158,7 +157,7 @@ export default {
     isOn: 'Alarm açık',
     isOff: 'Maçları ilk sen duy',
     explanation:
-      'Seçtiğin ilçelerde maç kurulunca ya da yer açılınca haber veririz; günde en çok 5 kez.',
+      'Seçtiğin ilçelerde maç kurulunca ya da yer açılınca haber veririz; günde en fazla 5 kez.',
     minorHint:
       'Yalnızca yaşıtlarının ve takip ettiklerinin maçlarını bildiririz.',
     times: 'Ne zaman oynarsın?',
@@ -202,16 +201,16 @@ export const refusals: Record<MatchesRefusalCode, string> = {
   districtRequired: 'Bir ilçe seç.',
   feeInvalid: 'Ücreti 0 ile 10.000 arasında, tam lira olarak yaz.',
   keeperCountInvalid:
-    'Kaleci sayısı en çok 2 olabilir ve eksik oyuncu sayısını geçemez.',
+    'Kaleci sayısı en fazla 2 olabilir ve eksik oyuncu sayısını geçemez.',
   matchCancelled: 'Bu maç iptal edildi.',
   matchFull: 'Kadro dolu. Önce yer aç ya da eksik sayısını artır.',
-  matchInPast: 'Bu saat geçmiş. İleri bir gün ve saat seç.',
+  matchInPast: 'Bu saat geçti. İleri bir gün ve saat seç.',
   matchIsOwn: 'Bu maçı sen kurdun; zaten kadrodasın.',
   matchNotAvailable: 'Bu maç görüntülenemiyor.',
   matchNotPlayed: 'Yalnızca oynanmış bir maç tekrarlanabilir.',
   matchPlayed: 'Bu maç oynandı; artık değiştirilemez.',
   matchStarted: 'Maç saati geçti; yanıtlar ve düzenleme kapandı.',
-  matchTooFarAhead: 'Maç en çok 90 gün sonrasına kurulabilir.',
+  matchTooFarAhead: 'Maç en fazla 90 gün sonrasına kurulabilir.',
   missingCountBelowApproved:
     '{{approvedCount}} oyuncuyu onayladın. Sayıyı azaltmak için önce kadrodan oyuncu çıkar.',
   missingCountInvalid: '1 ile 10 arasında bir sayı yaz.',
@@ -222,5 +221,5 @@ export const refusals: Record<MatchesRefusalCode, string> = {
   responseLimitReached: 'Bu maç {{maxCount}} yanıt sınırına ulaştı.',
   responseNotPending: 'Bu oyuncu artık onay beklemiyor.',
   timeRangeRequired: 'En az bir zaman seç.',
-  tooManyDistricts: 'En çok {{maxCount}} ilçe seçebilirsin.',
+  tooManyDistricts: 'En fazla {{maxCount}} ilçe seçebilirsin.',
 };

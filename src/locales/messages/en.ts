@@ -66,7 +66,6 @@ export default {
     sent: 'Sent',
     refused: 'Not sent',
     discard: 'Discard',
-    report: 'Report message',
     flaggedOwn:
       'Someone in this chat is under 18. Your message has contact details: it was delivered, and moderators will review it.',
     flaggedForMinor:

@@ -63,7 +63,6 @@ export default {
     sent: 'Gönderildi',
     refused: 'Gönderilemedi',
     discard: 'Sil',
-    report: 'Mesajı şikâyet et',
     flaggedOwn:
       'Bu sohbette 18 yaşından küçük biri var. İletişim bilgisi içeren mesajın iletildi; moderatörler inceleyecek.',
     flaggedForMinor:

@@ -80,7 +80,7 @@ export default {
   tabs: {
     reports: 'Şikâyetler',
     verifications: 'Doğrulama',
-    endorsements: 'Onaylar',
+    endorsements: 'Puanlar',
   },
   sources: {
     player: 'Bir oyuncu bildirdi',
@@ -113,7 +113,6 @@ export default {
     states: {actioned: 'İşlem yapıldı', dismissed: 'İhlal yok'},
     reportedContent: 'Şikâyet edilen',
     adult: 'Yetişkin',
-    minor: '18 yaş altı',
     suspended: 'Askıda',
     otherViolations: 'Başka ihlal: {{count}}',
     noText: 'Gizlenmiş veya boş içerik',
@@ -138,8 +137,8 @@ export default {
     reinstate: 'Hesap yeniden açıldı',
     approveVerification: 'Kulüp doğrulandı',
     rejectVerification: 'Doğrulama reddedildi',
-    releaseEndorsement: 'Onay geçerli sayıldı',
-    discardEndorsement: 'Onay geçersiz sayıldı',
+    releaseEndorsement: 'Puan sayıldı',
+    discardEndorsement: 'Puan silindi',
     grantModerator: 'Moderatör yetkisi verildi',
     revokeModerator: 'Moderatör yetkisi kaldırıldı',
   },
@@ -176,7 +175,7 @@ export default {
     },
     inappropriate: {
       name: 'Uygunsuz',
-      text: 'Cinsellik, şiddet veya nefret içeren içeriklere izin vermiyoruz.',
+      text: 'Cinsellik, şiddet veya nefret barındıran içeriklere izin vermiyoruz.',
     },
     fakeAccount: {
       name: 'Sahte hesap',

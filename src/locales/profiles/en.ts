@@ -11,8 +11,6 @@ export default {
   careerTable,
   overview: 'Overview',
   shares: 'Shares',
-  settings: 'Settings',
-  minor: 'Under 18',
   playedMatches_one: '{{count}} match played on Verkaç',
   playedMatches_other: '{{count}} matches played on Verkaç',
   shareMessage: '{{name}} · Verkaç\n{{url}}',
@@ -84,7 +82,7 @@ export default {
     },
   },
   pending: {
-    waiting: 'Waiting to be sent',
+    waiting: 'Waiting to send',
     details: 'Profile change',
     career: 'Career change',
     follow: 'Follow: {{name}}',

@@ -10,8 +10,6 @@ export default {
   careerTable,
   overview: 'Genel',
   shares: 'Paylaşımlar',
-  settings: 'Ayarlar',
-  minor: '18 yaş altı',
   playedMatches_one: 'Verkaç’ta {{count}} maç oynadı',
   playedMatches_other: 'Verkaç’ta {{count}} maç oynadı',
   shareMessage: '{{name}} · Verkaç\n{{url}}',

@@ -5,7 +5,6 @@ export default {
   clear: 'Clear',
   clearFilters: 'Clear filters',
   any: 'Any',
-  position: 'Position',
   ageRange: 'Age range',
   ageRangeHint: 'Tap the youngest age, then the oldest.',
   anyAge: 'Any age',
@@ -16,7 +15,6 @@ export default {
   partialPlayerCount: '{{count}}+ players',
   sortedByAttribute: 'By {{attribute}} points',
   sortedByBest: 'By best attribute',
-  age: 'Age {{age}}',
   feet: {
     left: 'Left\u00a0foot',
     right: 'Right\u00a0foot',

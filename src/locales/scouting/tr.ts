@@ -4,7 +4,6 @@ export default {
   clear: 'Temizle',
   clearFilters: 'Filtreleri temizle',
   any: 'Tümü',
-  position: 'Mevki',
   ageRange: 'Yaş aralığı',
   ageRangeHint: 'Önce en küçük, sonra en büyük yaşa dokun.',
   anyAge: 'Tüm yaşlar',
@@ -15,11 +14,10 @@ export default {
   partialPlayerCount: '{{count}}+ oyuncu',
   sortedByAttribute: '{{attribute}} puanına göre',
   sortedByBest: 'En yüksek puana göre',
-  age: '{{age}} yaş',
   feet: {left: 'Sol\u00a0ayak', right: 'Sağ\u00a0ayak', both: 'İki\u00a0ayak'},
   noClub: 'Kulübü yok',
   followsClub: 'Kulübünü takip ediyor',
-  emptyTitle: 'Uyan oyuncu yok',
+  emptyTitle: 'Uygun oyuncu yok',
   emptyMessage: 'Filtreleri genişlet ya da ilan ver, oyuncular sana başvursun.',
 };
 

@@ -36,7 +36,7 @@ export default {
   },
   deletion: {
     title: 'Delete account',
-    warning: 'This cannot be undone',
+    warning: "This can't be undone",
     hidden: {
       title: 'Your profile disappears at once',
       message:
@@ -45,7 +45,7 @@ export default {
     player: {
       title: 'Your matches and applications end',
       message:
-        'Coming matches that you organise are cancelled. You leave the squads and club rosters that you are in.',
+        'Upcoming matches that you organise are cancelled. You leave the squads and club rosters that you are in.',
     },
     club: {
       title: 'Your club closes',
@@ -55,7 +55,7 @@ export default {
     erased: {
       title: 'Your data is erased within 30 days',
       message:
-        'Photos, clips, comments, follows and endorsements go. Your messages will read “deleted”.',
+        'Photos, videos, comments, follows and endorsements go. Your messages will read “deleted”.',
     },
     exportFirst: 'Download my data first',
     confirmation: 'Type {{word}} to confirm',

@@ -30,19 +30,19 @@ export default {
   legal: {title: 'Kurallar ve güvenlik', version: 'Son güncelleme: {{date}}'},
   export: {
     action: 'Verilerimi indir',
-    description: 'Seninle ilgili tuttuklarımız, tek dosyada.',
+    description: 'Hakkında sakladığımız tüm veriler, tek dosyada.',
     pending: 'Dosya hazırlanıyor…',
   },
   deletion: {
     title: 'Hesabı sil',
     warning: 'Bu işlem geri alınamaz',
     hidden: {
-      title: 'Profilin hemen kaybolur',
+      title: 'Profilin hemen kaldırılır',
       message:
         'Tüm cihazlarda oturumun kapanır. Profilini ve paylaşımlarını kimse bulamaz.',
     },
     player: {
-      title: 'Maçların ve başvuruların biter',
+      title: 'Maçların ve başvuruların sona erer',
       message:
         'Kurduğun yaklaşan maçlar iptal edilir. Katıldığın maçlardan ve kulüp kadrolarından çıkarsın.',
     },

@@ -4,11 +4,11 @@ import {StyleSheet} from 'react-native';
 import type {AnnouncementFilter} from '../../../../domain/announcements/commands';
 import {useDisclosure} from '../../../hooks/core/useDisclosure';
 import {spacing} from '../../../styles/tokens';
+import {getPositionOptions} from '../../../utils/positionOptions';
 import Chip from '../../ui/Chip';
 import {CITY_OPTIONS} from '../../ui/CityField';
 import OptionSheet, {type Option} from '../../ui/OptionSheet';
 import Row from '../../ui/Row';
-import {getPositionOptions} from './positionOptions';
 
 export interface FilterProps {
   filter: AnnouncementFilter;
@@ -70,7 +70,7 @@ export default function AnnouncementFilters({
         onChange={city => onFilterChange({...filter, city})}
       />
       <FilterChip
-        title={t('announcements.fields.position')}
+        title={t('common.position')}
         unsetLabel={t('announcements.filters.allPositions')}
         options={getPositionOptions()}
         value={filter.position}

@@ -5,6 +5,7 @@ import {
   type AnnouncementFormValues,
 } from '../../../../domain/announcements/details';
 import {useAnnouncementForm} from '../../../hooks/announcements/useAnnouncementForm';
+import {getPositionOptions} from '../../../utils/positionOptions';
 import Button from '../../ui/Button';
 import CityField from '../../ui/CityField';
 import Footer from '../../ui/Footer';
@@ -13,7 +14,6 @@ import FormError from '../../ui/FormError';
 import FormTextField from '../../ui/FormTextField';
 import ScrollContent from '../../ui/ScrollContent';
 import SelectField from '../../ui/SelectField';
-import {getPositionOptions} from './positionOptions';
 
 interface Props {
   initialValues: AnnouncementFormValues;
@@ -38,7 +38,7 @@ export default function AnnouncementForm({
           {props => (
             <SelectField
               {...props}
-              label={t('announcements.fields.position')}
+              label={t('common.position')}
               options={getPositionOptions()}
             />
           )}

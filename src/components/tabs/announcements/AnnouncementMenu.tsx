@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
@@ -10,8 +9,7 @@ import {useAccount} from '../../../hooks/accounts/useAccount';
 import {useCloseAnnouncement} from '../../../hooks/announcements/useCloseAnnouncement';
 import {useDisclosure} from '../../../hooks/core/useDisclosure';
 import IconButton from '../../ui/IconButton';
-import MenuSheet from '../../ui/MenuSheet';
-import ReportSheet from '../moderation/ReportSheet';
+import ReportableMenu from '../moderation/ReportableMenu';
 
 export default function AnnouncementMenu({
   announcement,
@@ -21,7 +19,6 @@ export default function AnnouncementMenu({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menu = useDisclosure();
-  const reportSheet = useDisclosure();
   const announcementId = announcement.id;
   const close = useCloseAnnouncement(announcementId);
   const isOwn = useAccount().id === announcement.clubId;
@@ -38,31 +35,23 @@ export default function AnnouncementMenu({
       isDestructive: true,
       onPress: () => close.run(),
     },
-    !isOwn && {
-      icon: Flag,
-      label: t('common.report'),
-      onPress: reportSheet.open,
-    },
   ];
   return (
     <>
-      {items.some(Boolean) && (
+      {(!isOwn || canChange) && (
         <IconButton
           icon={Ellipsis}
           label={t('common.more')}
           onPress={menu.open}
         />
       )}
-      <MenuSheet
+      <ReportableMenu
+        target={{targetType: 'announcement', targetId: announcementId}}
+        isOwn={isOwn}
         title={t('announcements.title')}
         isOpen={menu.isOpen}
         onClose={menu.close}
         items={items}
-      />
-      <ReportSheet
-        target={{targetType: 'announcement', targetId: announcementId}}
-        isOpen={reportSheet.isOpen}
-        onClose={reportSheet.close}
       />
     </>
   );

@@ -1,14 +1,12 @@
 import type {ReactElement} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {canTransition} from '../../../../domain/announcements/stateMachine';
 import type {Applicant} from '../../../../domain/announcements/types';
 import {useEndApplication} from '../../../hooks/announcements/useEndApplication';
 import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
-import {spacing} from '../../../styles/tokens';
 import Button from '../../ui/Button';
-import Row from '../../ui/Row';
+import ButtonRow from '../../ui/ButtonRow';
 
 const CLUB_EVENTS = ['reject', 'shortlist', 'offer'] as const;
 
@@ -33,7 +31,7 @@ export default function ApplicantActions({
     return null;
   }
   return (
-    <Row isWrapping style={styles.actions}>
+    <ButtonRow>
       {events.map(event => {
         const label = t(`announcements.actions.${event}`);
         return (
@@ -45,15 +43,9 @@ export default function ApplicantActions({
             accessibilityLabel={`${label}: ${profile.displayName}`}
             isDisabled={reject.isPending || shortlist.isPending}
             onPress={handlers[event]}
-            style={styles.button}
           />
         );
       })}
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {rowGap: spacing.sm},
-  button: {flexGrow: 1},
-});

@@ -43,7 +43,7 @@ export default function ApplicantCard({
       <ProfileRow
         profile={profile}
         subtitle={joinDetails(
-          t('announcements.applicants.age', {age}),
+          t('common.age', {age}),
           formatRole(profile),
           profile.city,
         )}
@@ -52,9 +52,7 @@ export default function ApplicantCard({
       />
       {hasTags && (
         <Row isWrapping gap="xs" style={styles.tags}>
-          {profile.isMinor && (
-            <Tag label={t('announcements.applicants.minor')} />
-          )}
+          {profile.isMinor && <Tag label={t('common.minor')} />}
           {foot !== null && <Tag label={t(`profiles.feet.${foot}`)} />}
           {heightCm !== null && <Tag label={`${heightCm} cm`} />}
           {bestBadge && (

@@ -11,7 +11,7 @@ import {formatElapsedTime} from '../../../utils/formatTime';
 import Card from '../../ui/Card';
 import Column from '../../ui/Column';
 import ProfileRow from '../../ui/ProfileRow';
-import Row from '../../ui/Row';
+import TrailingRow from '../../ui/TrailingRow';
 import Typography from '../../ui/Typography';
 import ApplicationProgress from './ApplicationProgress';
 import ApplicationTag from './ApplicationTag';
@@ -55,19 +55,27 @@ export default function ApplicationCard({
         {canAccept && <OfferActions key={id} applicationId={id} />}
       </Column>
       {canWithdraw && (
-        <Row style={[commonStyles.borderTop, styles.footer]}>
-          <Typography variant="meta" color="muted" style={commonStyles.fill}>
+        <TrailingRow
+          trailing={
+            <WithdrawButton key={id} variant="text" applicationId={id} />
+          }
+          style={[commonStyles.borderTop, styles.footer]}>
+          <Typography variant="meta" color="muted" style={styles.updatedAt}>
             {t('announcements.updated', {
               time: formatElapsedTime(application.updatedAt, Date.now()),
             })}
           </Typography>
-          <WithdrawButton key={id} variant="text" applicationId={id} />
-        </Row>
+        </TrailingRow>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {paddingLeft: spacing.lg, paddingRight: spacing.xs},
+  footer: {
+    rowGap: spacing.none,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  updatedAt: {paddingVertical: spacing.sm},
 });

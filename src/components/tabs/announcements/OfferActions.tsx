@@ -1,13 +1,12 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useOwnProfile} from '../../../hooks/accounts/useAccount';
 import {useEndApplication} from '../../../hooks/announcements/useEndApplication';
 import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Hint from '../../ui/Hint';
-import Row from '../../ui/Row';
 
 /** The player's answer to an offer. */
 export default function OfferActions({
@@ -26,7 +25,7 @@ export default function OfferActions({
       {isMinor && (
         <Hint icon={ShieldCheck} text={t('announcements.offer.guardianTold')} />
       )}
-      <Row>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
@@ -34,7 +33,6 @@ export default function OfferActions({
           isLoading={decline.isPending}
           isDisabled={accept.isPending}
           onPress={() => decline.run({applicationId})}
-          style={styles.button}
         />
         <Button
           size="small"
@@ -42,11 +40,8 @@ export default function OfferActions({
           isLoading={accept.isPending}
           isDisabled={decline.isPending}
           onPress={() => accept.run({applicationId})}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});

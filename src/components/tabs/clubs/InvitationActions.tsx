@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
 import Button from '../../ui/Button';
-import EqualColumns from '../../ui/EqualColumns';
+import ButtonRow from '../../ui/ButtonRow';
 import Typography from '../../ui/Typography';
 
 /** The player's answer to a roster invitation. */
@@ -26,7 +26,7 @@ export default function InvitationActions({
   return (
     <>
       <Typography color="body">{t('clubs.invitations.message')}</Typography>
-      <EqualColumns>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
@@ -42,7 +42,7 @@ export default function InvitationActions({
           isDisabled={decline.isPending}
           onPress={() => accept.run({clubId})}
         />
-      </EqualColumns>
+      </ButtonRow>
     </>
   );
 }

@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOwnClub} from '../../../hooks/clubs/useClub';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
-import EqualColumns from '../../ui/EqualColumns';
 import VerificationLink from './VerificationLink';
 
 export default function ManagerActions(): ReactElement {
@@ -14,7 +14,7 @@ export default function ManagerActions(): ReactElement {
   const verification = useOwnClub().data?.verification;
   return (
     <Column gap="md">
-      <EqualColumns>
+      <ButtonRow>
         <Button
           size="small"
           icon={Plus}
@@ -27,7 +27,7 @@ export default function ManagerActions(): ReactElement {
           label={t('clubs.edit')}
           onPress={() => navigation.navigate('EditClub')}
         />
-      </EqualColumns>
+      </ButtonRow>
       {verification && verification !== 'verified' && (
         <VerificationLink verification={verification} />
       )}

@@ -25,7 +25,7 @@ export default function RosterPreview({
     <Button
       variant="text"
       size="small"
-      label={t(isManager ? 'clubs.roster.manage' : 'clubs.roster.seeAll')}
+      label={t(isManager ? 'clubs.roster.manage' : 'common.seeAll')}
       onPress={() => navigation.navigate('Roster', {clubId})}
       style={styles.link}
     />

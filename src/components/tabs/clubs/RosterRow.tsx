@@ -7,6 +7,7 @@ import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
 import {formatRole} from '../../../utils/formatProfile';
 import ProfileRow from '../../ui/ProfileRow';
+import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
 
 interface Props {
@@ -30,14 +31,14 @@ export default function RosterRow({
         subtitle={formatRole(profile)}
         onPress={() => openProfile(profile)}
         trailing={
-          <>
+          <Row>
             {since !== undefined && (
               <Typography variant="meta" color="muted">
                 {t('clubs.roster.since', {year: since.slice(0, 4)})}
               </Typography>
             )}
             {action}
-          </>
+          </Row>
         }
       />
     </View>

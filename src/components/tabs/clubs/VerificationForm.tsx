@@ -10,8 +10,8 @@ import {MAX_DOCUMENT_COUNT} from '../../../../domain/clubs/verification';
 import {useVerificationForm} from '../../../hooks/clubs/useVerification';
 import {commonStyles} from '../../../styles/commonStyles';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
-import EqualColumns from '../../ui/EqualColumns';
 import ErrorText from '../../ui/ErrorText';
 import Footer from '../../ui/Footer';
 import Hint from '../../ui/Hint';
@@ -79,7 +79,7 @@ export default function VerificationForm({
           </Column>
         )}
         {!isUploading && documents.length < MAX_DOCUMENT_COUNT && (
-          <EqualColumns>
+          <ButtonRow>
             <Button
               variant="secondary"
               size="small"
@@ -94,7 +94,7 @@ export default function VerificationForm({
               label={t('media.addPhoto')}
               onPress={upload.pickPhoto}
             />
-          </EqualColumns>
+          </ButtonRow>
         )}
         <MediaError refusal={upload.refusal} />
         <Typography variant="meta" color="muted">

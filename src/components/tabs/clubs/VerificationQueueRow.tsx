@@ -11,8 +11,8 @@ import {joinDetails} from '../../../utils/formatProfile';
 import {formatElapsedTime} from '../../../utils/formatTime';
 import Avatar from '../../ui/Avatar';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
-import EqualColumns from '../../ui/EqualColumns';
 import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
 import DeadlineTag from '../moderation/DeadlineTag';
@@ -61,7 +61,7 @@ export default function VerificationQueueRow({
         <DeadlineTag dueAt={dueAt} now={now} />
       </Row>
       <DocumentLinks urls={request.docUrls} />
-      <EqualColumns>
+      <ButtonRow>
         <Button
           variant="outline"
           size="small"
@@ -77,7 +77,7 @@ export default function VerificationQueueRow({
           isLoading={approve.isPending}
           onPress={() => approve.run({clubId, submittedAt})}
         />
-      </EqualColumns>
+      </ButtonRow>
       <RejectionSheet
         request={request}
         isOpen={rejectionSheet.isOpen}

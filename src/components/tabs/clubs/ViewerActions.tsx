@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {ProfileSummary} from '../../../../domain/profiles/types';
 import {useAccountPhase} from '../../../hooks/accounts/useAccount';
-import {spacing} from '../../../styles/tokens';
-import Row from '../../ui/Row';
+import ButtonRow from '../../ui/ButtonRow';
 import MessageRequestButton from '../messages/MessageRequestButton';
 import FollowButton from '../profiles/FollowButton';
 import SignInButton from '../profiles/SignInButton';
@@ -14,18 +12,11 @@ export default function ViewerActions({
   club: ProfileSummary;
 }): ReactElement {
   return useAccountPhase() === 'active' ? (
-    <Row isWrapping style={styles.actions}>
-      <View style={styles.followButton}>
-        <FollowButton profile={club} />
-      </View>
+    <ButtonRow>
+      <FollowButton profile={club} />
       <MessageRequestButton profile={club} />
-    </Row>
+    </ButtonRow>
   ) : (
     <SignInButton />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {rowGap: spacing.sm},
-  followButton: {flexGrow: 1},
-});

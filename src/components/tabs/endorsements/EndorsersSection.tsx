@@ -29,7 +29,7 @@ export default function EndorsersSection(): ReactElement | null {
             <Button
               variant="text"
               size="small"
-              label={t('endorsements.endorsers.showAll')}
+              label={t('common.seeAll')}
               onPress={() => navigation.navigate('Endorsers')}
             />
           )

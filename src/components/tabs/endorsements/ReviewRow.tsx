@@ -8,8 +8,8 @@ import {commonStyles} from '../../../styles/commonStyles';
 import {formatAttributes, formatWeight} from '../../../utils/formatPoints';
 import {formatDayAndTime} from '../../../utils/formatTime';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
-import EqualColumns from '../../ui/EqualColumns';
 import ProfileRow from '../../ui/ProfileRow';
 import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
@@ -54,7 +54,7 @@ export default function ReviewRow({review, now}: Props): ReactElement {
           </View>
         ))}
       </Row>
-      <EqualColumns>
+      <ButtonRow>
         {(['discard', 'release'] as const).map(decision => (
           <Button
             key={decision}
@@ -66,7 +66,7 @@ export default function ReviewRow({review, now}: Props): ReactElement {
             onPress={() => run({endorsementId: review.id, decision})}
           />
         ))}
-      </EqualColumns>
+      </ButtonRow>
     </Column>
   );
 }

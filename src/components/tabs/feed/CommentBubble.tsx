@@ -36,14 +36,14 @@ export default function CommentBubble({
       </Touchable>
       <Column style={commonStyles.fill}>
         <View style={styles.bubble}>
-          <Row>
+          <Row isWrapping>
             <Typography
               variant="metaStrong"
               numberOfLines={1}
               style={commonStyles.shrink}>
               {author.displayName}
             </Typography>
-            <Typography variant="caption" color="muted" style={styles.time}>
+            <Typography variant="caption" color="muted">
               {timeLabel}
             </Typography>
           </Row>
@@ -70,5 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  time: {flexShrink: 0},
 });

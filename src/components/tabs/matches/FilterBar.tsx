@@ -5,13 +5,20 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDisclosure} from '../../../hooks/core/useDisclosure';
 import type {MatchFilterState} from '../../../hooks/matches/useMatchLists';
 import {colors, sizes, spacing} from '../../../styles/tokens';
-import {toggleItem} from '../../../utils/toggleItem';
 import Chip from '../../ui/Chip';
 import {CITY_OPTIONS} from '../../ui/CityField';
 import OptionSheet from '../../ui/OptionSheet';
+import DistrictChips from './DistrictChips';
 import FilterSheet from './FilterSheet';
 
-export default function FilterBar(filterState: MatchFilterState): ReactElement {
+interface Props extends MatchFilterState {
+  listedDistricts: string[];
+}
+
+export default function FilterBar({
+  listedDistricts,
+  ...filterState
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {filter, changeFilter} = filterState;
   const citySheet = useDisclosure();
@@ -34,16 +41,12 @@ export default function FilterBar(filterState: MatchFilterState): ReactElement {
           onPress={filterSheet.open}
         />
         <View style={styles.divider} />
-        {filter.districts.map(district => (
-          <Chip
-            key={district}
-            isSelected
-            label={district}
-            onPress={() =>
-              changeFilter({districts: toggleItem(filter.districts, district)})
-            }
-          />
-        ))}
+        <DistrictChips
+          key={filter.city}
+          listedDistricts={listedDistricts}
+          value={filter.districts}
+          onChange={districts => changeFilter({districts})}
+        />
         {filter.neighbourhood.trim() !== '' && (
           <Chip
             isSelected

@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Match, MatchListItem} from '../../../../domain/matches/types';
@@ -55,12 +55,8 @@ export default function GroupedMatches({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
-  const entries = useMemo(
-    () =>
-      state.data &&
-      toListEntries(state.data, match => getGroupTitle(match, now)),
-    [state.data, getGroupTitle, now],
-  );
+  const entries =
+    state.data && toListEntries(state.data, match => getGroupTitle(match, now));
 
   const renderEntry = (entry: ListEntry): ReactElement =>
     entry.type === 'match' ? (

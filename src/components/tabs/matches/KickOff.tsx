@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Match} from '../../../../domain/matches/types';
 import {toTurkeyTime} from '../../../../domain/time';
-import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
 import {formatMatchDay, listMatchFacts} from '../../../utils/formatMatch';
 import Row from '../../ui/Row';
@@ -21,11 +20,11 @@ export default function KickOff({
       <Typography variant="bodyStrong" color="body">
         {formatMatchDay(match.startsAt, now)}
       </Typography>
-      <Row gap="md">
+      <Row isWrapping gap="md">
         <Typography variant="kickOff" maxFontSizeMultiplier={1.1}>
           {toTurkeyTime(match.startsAt)}
         </Typography>
-        <View style={commonStyles.fill}>
+        <View style={styles.venue}>
           <Typography variant="title" align="right">
             {match.neighbourhood}
           </Typography>
@@ -43,4 +42,7 @@ export default function KickOff({
   );
 }
 
-const styles = StyleSheet.create({facts: {rowGap: spacing.sm}});
+const styles = StyleSheet.create({
+  venue: {flexGrow: 1, flexShrink: 1},
+  facts: {marginTop: spacing.xs, rowGap: spacing.sm},
+});

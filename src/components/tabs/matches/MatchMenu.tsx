@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -16,8 +15,7 @@ import {
   useShareMatch,
 } from '../../../hooks/matches/useMatchActions';
 import IconButton from '../../ui/IconButton';
-import MenuSheet from '../../ui/MenuSheet';
-import ReportSheet from '../moderation/ReportSheet';
+import ReportableMenu from '../moderation/ReportableMenu';
 
 export default function MatchMenu({
   view,
@@ -29,7 +27,6 @@ export default function MatchMenu({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const menu = useDisclosure();
-  const reportSheet = useDisclosure();
   const shareMatch = useShareMatch();
   const cancel = useMatchCommand('cancelMatch');
   const withdraw = useMatchCommand('withdrawResponse');
@@ -60,11 +57,6 @@ export default function MatchMenu({
         onPress: () =>
           runIfConfirmed('withdraw', () => withdraw.run({matchId})),
       },
-    !isOrganiser && {
-      icon: Flag,
-      label: t('common.report'),
-      onPress: reportSheet.open,
-    },
   ];
   return (
     <>
@@ -75,21 +67,20 @@ export default function MatchMenu({
           onPress={() => shareMatch(match)}
         />
       )}
-      <IconButton
-        icon={Ellipsis}
-        label={t('common.more')}
-        onPress={menu.open}
-      />
-      <MenuSheet
+      {(!isOrganiser || items.some(Boolean)) && (
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.more')}
+          onPress={menu.open}
+        />
+      )}
+      <ReportableMenu
+        target={{targetType: 'match', targetId: matchId}}
+        isOwn={isOrganiser}
         title={t('matches.title')}
         isOpen={menu.isOpen}
         onClose={menu.close}
         items={items}
-      />
-      <ReportSheet
-        target={{targetType: 'match', targetId: matchId}}
-        isOpen={reportSheet.isOpen}
-        onClose={reportSheet.close}
       />
     </>
   );

@@ -13,6 +13,7 @@ import {getMatchPhase} from '../../../../domain/matches/schedule';
 import {countOpenSlots} from '../../../../domain/matches/slots';
 import type {MatchListItem} from '../../../../domain/matches/types';
 import {toTurkeyTime} from '../../../../domain/time';
+import {useIsLargeText} from '../../../hooks/core/useIsLargeText';
 import {useTargetNotices} from '../../../hooks/notices/useUnreadNotices';
 import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
@@ -57,6 +58,33 @@ function MatchRow({
   const unreadCount = useTargetNotices('match', match.id).length;
   const phase = getMatchPhase(match, now);
   const isReserve = relation === 'pending' && phase !== 'open';
+  const isLargeText = useIsLargeText();
+  const details = (
+    <View>
+      <Row>
+        <Typography
+          variant="bodyStrong"
+          numberOfLines={2}
+          style={commonStyles.shrink}>
+          {match.neighbourhood}
+        </Typography>
+        <CountBadge count={unreadCount} />
+      </Row>
+      {relation === null || relation === 'withdrawn' ? (
+        <Typography variant="meta" color="muted" numberOfLines={1}>
+          {organiser.displayName}
+        </Typography>
+      ) : (
+        renderStatus(
+          RELATION_ICONS[relation],
+          t(`matches.relations.${isReserve ? 'reserve' : relation}`),
+        )
+      )}
+      {phase === 'open' &&
+        match.needsKeeper &&
+        renderStatus(Hand, t('matches.keeperNeeded'))}
+    </View>
+  );
   return (
     <Touchable
       onPress={() => navigation.navigate('Match', {matchId: match.id})}
@@ -68,30 +96,7 @@ function MatchRow({
           style={styles.time}>
           {toTurkeyTime(match.startsAt)}
         </Typography>
-        <View style={commonStyles.fill}>
-          <Row>
-            <Typography
-              variant="bodyStrong"
-              numberOfLines={1}
-              style={commonStyles.shrink}>
-              {match.neighbourhood}
-            </Typography>
-            <CountBadge count={unreadCount} />
-          </Row>
-          {relation === null || relation === 'withdrawn' ? (
-            <Typography variant="meta" color="muted" numberOfLines={1}>
-              {organiser.displayName}
-            </Typography>
-          ) : (
-            renderStatus(
-              RELATION_ICONS[relation],
-              t(`matches.relations.${isReserve ? 'reserve' : relation}`),
-            )
-          )}
-          {phase === 'open' &&
-            match.needsKeeper &&
-            renderStatus(Hand, t('matches.keeperNeeded'))}
-        </View>
+        <View style={commonStyles.fill}>{!isLargeText && details}</View>
         <Column align="flex-end">
           <Typography
             variant="metaStrong"
@@ -103,6 +108,7 @@ function MatchRow({
           {(phase === 'open' || phase === 'full') && <SlotDots match={match} />}
         </Column>
       </Row>
+      {isLargeText && details}
       {addressPrivate !== null && phase !== 'cancelled' && (
         <Hint icon={MapPin} text={addressPrivate} />
       )}

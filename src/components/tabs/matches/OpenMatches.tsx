@@ -36,7 +36,10 @@ export default function OpenMatches(
         value={filter.date}
         onChange={date => changeFilter({date})}
       />
-      <FilterBar {...filterState} />
+      <FilterBar
+        {...filterState}
+        listedDistricts={matches.data?.map(({match}) => match.district) ?? []}
+      />
       <GroupedMatches
         state={matches}
         groupIcon={MapPin}

@@ -13,11 +13,10 @@ import {
   useMatchCommand,
   useMatchConfirmation,
 } from '../../../hooks/matches/useMatchActions';
-import {commonStyles} from '../../../styles/commonStyles';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Card from '../../ui/Card';
 import InfoCard from '../../ui/InfoCard';
-import Row from '../../ui/Row';
 import SectionHeading from '../../ui/SectionHeading';
 
 const STATUS_ICONS = {
@@ -58,7 +57,7 @@ export default function PlayerStatus({
     return (
       <Card isPadded>
         <SectionHeading title={t('matches.attendance.question')} />
-        <Row align="stretch">
+        <ButtonRow>
           <Button
             variant="secondary"
             size="small"
@@ -69,16 +68,14 @@ export default function PlayerStatus({
                 withdraw.run({matchId: match.id}),
               )
             }
-            style={commonStyles.fill}
           />
           <Button
             size="small"
             label={t('matches.attendance.yes')}
             isLoading={confirm.isPending}
             onPress={() => confirm.run({matchId: match.id})}
-            style={commonStyles.fill}
           />
-        </Row>
+        </ButtonRow>
       </Card>
     );
   }

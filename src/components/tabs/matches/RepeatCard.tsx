@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   getMatchPhase,
   getNextWeeklyStart,
@@ -10,13 +10,12 @@ import {
 import {useNow} from '../../../hooks/core/useNow';
 import {useRepeatMatch} from '../../../hooks/matches/useMatchActions';
 import {useLatestOwnMatch} from '../../../hooks/matches/useMatchLists';
-import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
 import {formatKickOff} from '../../../utils/formatMatch';
 import {joinDetails} from '../../../utils/formatProfile';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
-import Row from '../../ui/Row';
+import TrailingRow from '../../ui/TrailingRow';
 import Typography from '../../ui/Typography';
 
 /** Offers to repeat the organiser's latest match for two weeks after it was played. */
@@ -35,27 +34,27 @@ export default function RepeatCard(): ReactElement | null {
   }
   return (
     <Card isPadded style={styles.card}>
-      <Row gap="md">
-        <View style={commonStyles.fill}>
-          <Typography variant="bodyStrong">
-            {t('matches.repeat.title')}
-          </Typography>
-          <Typography variant="meta" color="muted">
-            {joinDetails(
-              match.neighbourhood,
-              formatKickOff(getNextWeeklyStart(match.startsAt, now)),
-            )}
-          </Typography>
-        </View>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={Repeat}
-          label={t('matches.repeat.action')}
-          isLoading={isPending}
-          onPress={() => repeatMatch(match)}
-        />
-      </Row>
+      <TrailingRow
+        trailing={
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Repeat}
+            label={t('matches.repeat.action')}
+            isLoading={isPending}
+            onPress={() => repeatMatch(match)}
+          />
+        }>
+        <Typography variant="bodyStrong">
+          {t('matches.repeat.title')}
+        </Typography>
+        <Typography variant="meta" color="muted">
+          {joinDetails(
+            match.neighbourhood,
+            formatKickOff(getNextWeeklyStart(match.startsAt, now)),
+          )}
+        </Typography>
+      </TrailingRow>
     </Card>
   );
 }

@@ -69,7 +69,7 @@ export default function ResponseRow({
               label={t('matches.responder.inGoal')}
             />
           )}
-          {profile.isMinor && <Tag label={t('matches.responder.minor')} />}
+          {profile.isMinor && <Tag label={t('common.minor')} />}
           {bestBadge && (
             <Tag
               icon={Award}

@@ -59,5 +59,5 @@ export default function BubbleText({
 }
 
 const styles = StyleSheet.create({
-  text: {flexGrow: 1, flexShrink: 1, maxWidth: '100%'},
+  text: {marginRight: 'auto', flexShrink: 1, maxWidth: '100%'},
 });

@@ -32,7 +32,7 @@ export default function ConversationHeader({chat}: {chat: Chat}): ReactElement {
         t('messages.chat.memberCount', {count: conversation.memberIds.length}),
       )
     : joinDetails(
-        profile?.isMinor && t('profiles.minor'),
+        profile?.isMinor && t('common.minor'),
         profile &&
           (profile.isVerified ? t('common.verifiedClub') : formatRole(profile)),
         profile?.city,

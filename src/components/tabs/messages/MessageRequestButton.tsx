@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {getRequestRelation} from '../../../../domain/messages/requests';
 import type {ProfileSummary} from '../../../../domain/profiles/types';
 import {toUnorderedPairId} from '../../../../domain/schemas';
@@ -44,7 +43,6 @@ function RelationButton({profile}: Props): ReactElement {
         variant="secondary"
         label={t(`messages.requests.button.${relation}`)}
         onPress={actions[relation]}
-        style={styles.button}
       />
       <Sheet
         title={t('messages.requests.sheetTitle')}
@@ -81,5 +79,3 @@ export default function MessageRequestButton({
     <RelationButton profile={profile} />
   ) : null;
 }
-
-const styles = StyleSheet.create({button: {flexGrow: 1}});

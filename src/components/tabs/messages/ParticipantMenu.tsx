@@ -1,18 +1,13 @@
-import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ChatParticipant} from '../../../../domain/messages/types';
 import type {ReportTarget} from '../../../../domain/moderation/types';
 import {useBlockMenuItem} from '../../../hooks/blocks/useBlockMenuItem';
-import {
-  useDisclosure,
-  type Disclosure,
-} from '../../../hooks/core/useDisclosure';
+import {type Disclosure} from '../../../hooks/core/useDisclosure';
 import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import {formatParticipantName} from '../../../utils/formatChat';
-import MenuSheet from '../../ui/MenuSheet';
-import ReportSheet from '../moderation/ReportSheet';
+import ReportableMenu from '../moderation/ReportableMenu';
 
 interface Props {
   menu: Disclosure;
@@ -27,41 +22,24 @@ export default function ParticipantMenu({
   reportTarget,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const reportSheet = useDisclosure();
   const openProfile = useOpenProfile();
   const {userId, profile} = participant;
   const displayName = formatParticipantName(participant);
   const blockItem = useBlockMenuItem({userId, displayName});
   return (
-    <>
-      <MenuSheet
-        title={displayName}
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        items={[
-          profile !== null && {
-            icon: UserRound,
-            label: t('messages.chat.viewProfile'),
-            onPress: () => openProfile(profile),
-          },
-          {
-            icon: Flag,
-            label: t(
-              reportTarget.targetType === 'message'
-                ? 'messages.message.report'
-                : 'common.report',
-            ),
-            onPress: reportSheet.open,
-          },
-          blockItem,
-        ]}
-      />
-      <ReportSheet
-        key={reportTarget.targetId}
-        target={reportTarget}
-        isOpen={reportSheet.isOpen}
-        onClose={reportSheet.close}
-      />
-    </>
+    <ReportableMenu
+      target={reportTarget}
+      title={displayName}
+      isOpen={menu.isOpen}
+      onClose={menu.close}
+      items={[
+        profile !== null && {
+          icon: UserRound,
+          label: t('messages.chat.viewProfile'),
+          onPress: () => openProfile(profile),
+        },
+        blockItem,
+      ]}
+    />
   );
 }

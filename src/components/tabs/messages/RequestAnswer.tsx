@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IncomingRequest} from '../../../../domain/messages/types';
 import {useRequestAnswers} from '../../../hooks/messages/useMessageRequests';
-import {commonStyles} from '../../../styles/commonStyles';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
 import ErrorText from '../../ui/ErrorText';
-import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
 
 interface Props extends IncomingRequest {
@@ -27,7 +26,7 @@ export default function RequestAnswer({
         “{t(`messages.presets.${presetKey}`)}”
       </Typography>
       <ErrorText refusal={answers.accept.refusal ?? answers.decline.refusal} />
-      <Row>
+      <ButtonRow>
         {(['decline', 'accept'] as const).map(answer => (
           <Button
             key={answer}
@@ -37,10 +36,9 @@ export default function RequestAnswer({
             accessibilityLabel={`${t(`messages.requests.${answer}`)}: ${sender.displayName}`}
             isLoading={answers[answer].isPending}
             onPress={() => answers[answer].run({fromId})}
-            style={commonStyles.fill}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

@@ -26,9 +26,7 @@ export default function AuthorCard({view}: {view: CaseView}): ReactElement {
       />
     );
   }
-  const ageGroup = t(
-    author.isMinor ? 'moderation.case.minor' : 'moderation.case.adult',
-  );
+  const ageGroup = t(author.isMinor ? 'common.minor' : 'moderation.case.adult');
   return (
     <Touchable
       accessibilityHint={t('moderation.history.title')}

@@ -1,11 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import type {CaseAction, ReportCase} from '../../../../domain/moderation/types';
-import {spacing} from '../../../styles/tokens';
 import {formatActionLabel} from '../../../utils/formatModeration';
 import Button from '../../ui/Button';
-import Row from '../../ui/Row';
+import ButtonRow from '../../ui/ButtonRow';
 
 const BUTTON_VARIANTS = {
   dismiss: 'outline',
@@ -21,14 +19,13 @@ interface Props {
   onSelect(reportCase: ReportCase, action: CaseAction): void;
 }
 
-/** Two buttons per line. */
 export default function CaseActions({
   reportCase,
   actions,
   onSelect,
 }: Props): ReactElement {
   return (
-    <Row isWrapping align="stretch" style={styles.actions}>
+    <ButtonRow>
       {actions.map(action => (
         <Button
           key={action}
@@ -37,14 +34,8 @@ export default function CaseActions({
           icon={action === 'hide' ? EyeOff : undefined}
           label={formatActionLabel(action, reportCase.targetType)}
           onPress={() => onSelect(reportCase, action)}
-          style={styles.button}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {rowGap: spacing.sm},
-  button: {flexGrow: 1, flexBasis: '45%'},
-});

@@ -31,7 +31,7 @@ export default function CopyCard({
     <Typography variant="meta" color="muted">
       {joinDetails(
         authors[authorId]?.displayName ?? t('moderation.deletedAccount'),
-        authors[authorId]?.isMinor && t('moderation.case.minor'),
+        authors[authorId]?.isMinor && t('common.minor'),
         createdAt !== null && formatDayAndTime(createdAt, now),
       )}
     </Typography>

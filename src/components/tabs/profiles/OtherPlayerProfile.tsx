@@ -2,14 +2,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Profile} from '../../../../domain/profiles/types';
 import {useHasBlocked} from '../../../hooks/blocks/useBlocks';
 import {useActiveProfile} from '../../../hooks/profiles/useActiveProfile';
-import {spacing} from '../../../styles/tokens';
+import ButtonRow from '../../ui/ButtonRow';
 import EmptyState from '../../ui/EmptyState';
 import Hint from '../../ui/Hint';
-import Row from '../../ui/Row';
 import EndorseButton from '../endorsements/EndorseButton';
 import MessageRequestButton from '../messages/MessageRequestButton';
 import FollowButton from './FollowButton';
@@ -36,17 +34,11 @@ export default function OtherPlayerProfile({
   return (
     <PlayerProfile profile={profile} isOwn={false}>
       {viewer ? (
-        <Row isWrapping style={styles.actions}>
-          <View style={styles.action}>
-            <FollowButton profile={profile} />
-          </View>
-          <View style={styles.action}>
-            <MessageRequestButton profile={profile} />
-          </View>
-          <View style={styles.action}>
-            <EndorseButton profile={profile} />
-          </View>
-        </Row>
+        <ButtonRow>
+          <FollowButton profile={profile} />
+          <MessageRequestButton profile={profile} />
+          <EndorseButton profile={profile} />
+        </ButtonRow>
       ) : (
         <SignInButton />
       )}
@@ -56,8 +48,3 @@ export default function OtherPlayerProfile({
     </PlayerProfile>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {rowGap: spacing.sm},
-  action: {flexGrow: 1},
-});

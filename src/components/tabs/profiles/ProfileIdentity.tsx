@@ -34,7 +34,7 @@ export default function ProfileIdentity({
           {joinDetails(
             formatRole(profile),
             profile.city,
-            profile.isMinor && t('profiles.minor'),
+            profile.isMinor && t('common.minor'),
           )}
         </Typography>
         <View style={styles.counts}>

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useUnsentChanges} from '../../../hooks/profiles/useUnsentChanges';
 import {joinDetails} from '../../../utils/formatProfile';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Card from '../../ui/Card';
-import EqualColumns from '../../ui/EqualColumns';
 import ErrorText from '../../ui/ErrorText';
 import Hint from '../../ui/Hint';
 import Typography from '../../ui/Typography';
@@ -18,7 +18,7 @@ export default function UnsentChanges(): ReactNode {
         <Card key={sequence} isPadded>
           <Typography variant="bodyStrong">{title}</Typography>
           <ErrorText refusal={refusal} />
-          <EqualColumns>
+          <ButtonRow>
             <Button
               variant="secondary"
               size="small"
@@ -32,7 +32,7 @@ export default function UnsentChanges(): ReactNode {
                 onPress={openEditor}
               />
             )}
-          </EqualColumns>
+          </ButtonRow>
         </Card>
       ) : (
         <Hint

@@ -13,7 +13,7 @@ import {commonStyles} from '../../../styles/commonStyles';
 import {colors, radii, sizes, spacing} from '../../../styles/tokens';
 import {formatAgeRange} from '../../../utils/formatAgeRange';
 import Button from '../../ui/Button';
-import EqualColumns from '../../ui/EqualColumns';
+import ButtonRow from '../../ui/ButtonRow';
 import Row from '../../ui/Row';
 import Sheet from '../../ui/Sheet';
 import Touchable from '../../ui/Touchable';
@@ -73,7 +73,7 @@ export default function AgeFilter({value, onChange}: Props): ReactElement {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         footer={
-          <EqualColumns>
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t('scouting.anyAge')}
@@ -83,7 +83,7 @@ export default function AgeFilter({value, onChange}: Props): ReactElement {
               label={t('common.done')}
               onPress={() => applyRange(draft)}
             />
-          </EqualColumns>
+          </ButtonRow>
         }>
         <Typography color="body">{t('scouting.ageRangeHint')}</Typography>
         <Row isWrapping style={styles.grid}>

@@ -48,7 +48,7 @@ function ScoutedPlayerRow({
         </Typography>
         <Typography variant="meta" color="body">
           {joinDetails(
-            t('scouting.age', {age}),
+            t('common.age', {age}),
             positionName,
             foot && t(`scouting.feet.${foot}`),
           )}

@@ -2,8 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ATTRIBUTES} from '../../../../domain/endorsements/types';
-import {POSITIONS} from '../../../../domain/profiles/positions';
 import type {ScoutingFilter} from '../../../../domain/scouting/filter';
+import {getPositionOptions} from '../../../utils/positionOptions';
 import {CITY_OPTIONS} from '../../ui/CityField';
 import Column from '../../ui/Column';
 import EqualColumns from '../../ui/EqualColumns';
@@ -31,11 +31,8 @@ export default function ScoutingFilters({
           onChange={city => onChange({city})}
         />
         <OptionFilter
-          label={t('scouting.position')}
-          options={POSITIONS.map(value => ({
-            value,
-            label: t(`common.positions.${value}`),
-          }))}
+          label={t('common.position')}
+          options={getPositionOptions()}
           value={filter.position}
           onChange={position => onChange({position})}
         />

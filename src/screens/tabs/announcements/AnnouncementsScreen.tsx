@@ -3,19 +3,16 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import OwnAnnouncements from '../../../components/tabs/announcements/OwnAnnouncements';
 import PlayerAnnouncements, {
   type AnnouncementsSegment,
 } from '../../../components/tabs/announcements/PlayerAnnouncements';
-import Button from '../../../components/ui/Button';
+import CreateButton from '../../../components/ui/CreateButton';
 import Screen from '../../../components/ui/Screen';
 import TabHeader from '../../../components/ui/TabHeader';
 import {useIsClubManager} from '../../../hooks/accounts/useAccount';
-import {spacing} from '../../../styles/tokens';
 
 type Props = StaticScreenProps<{segment?: AnnouncementsSegment} | undefined>;
 
@@ -24,12 +21,9 @@ export default function AnnouncementsScreen({route}: Props): ReactElement {
   const navigation = useNavigation();
   const isManager = useIsClubManager();
   const createButton = isManager && (
-    <Button
-      size="small"
-      icon={Plus}
+    <CreateButton
       label={t('announcements.create')}
       onPress={() => navigation.navigate('CreateAnnouncement')}
-      style={styles.createButton}
     />
   );
   return (
@@ -53,7 +47,3 @@ export default function AnnouncementsScreen({route}: Props): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  createButton: {flexShrink: 1, marginRight: spacing.md},
-});

@@ -28,7 +28,7 @@ export default function OwnClubScreen(): ReactElement {
               <ProfileActions profile={profile} />
               <IconButton
                 icon={Settings}
-                label={t('clubs.settings')}
+                label={t('settings.title')}
                 onPress={() => navigation.navigate('Settings')}
               />
             </>

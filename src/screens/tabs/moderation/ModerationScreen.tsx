@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import VerificationQueue from '../../../components/tabs/clubs/VerificationQueue';
 import EndorsementQueue from '../../../components/tabs/endorsements/EndorsementQueue';
 import ReportQueue from '../../../components/tabs/moderation/ReportQueue';
@@ -14,14 +13,10 @@ import {useQueueCounts} from '../../../hooks/moderation/useConsole';
 
 type QueueName = 'reports' | 'verifications' | 'endorsements';
 
-/** The width that three labels with counts need at the default text size. The row scrolls on a narrower screen. */
-const MIN_TABS_WIDTH = 360;
-
 export default function ModerationScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [queueName, setQueueName] = useState<QueueName>('reports');
-  const {fontScale} = useWindowDimensions();
   const counts = useQueueCounts().data;
   return (
     <Screen
@@ -37,48 +32,33 @@ export default function ModerationScreen(): ReactElement {
           }
         />
       }>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        alwaysBounceHorizontal={false}
-        style={styles.tabsViewport}
-        contentContainerStyle={[
-          styles.tabs,
-          {minWidth: MIN_TABS_WIDTH * fontScale},
-        ]}>
-        <SegmentTabs<QueueName>
-          value={queueName}
-          onChange={setQueueName}
-          segments={[
-            {
-              value: 'reports',
-              label: t('moderation.tabs.reports'),
-              count: counts?.openCaseCount,
-              isCountMuted: true,
-            },
-            {
-              value: 'verifications',
-              label: t('moderation.tabs.verifications'),
-              count: counts?.verificationCount,
-              isCountMuted: true,
-            },
-            {
-              value: 'endorsements',
-              label: t('moderation.tabs.endorsements'),
-              count: counts?.endorsementCount,
-              isCountMuted: true,
-            },
-          ]}
-        />
-      </ScrollView>
+      <SegmentTabs<QueueName>
+        value={queueName}
+        onChange={setQueueName}
+        segments={[
+          {
+            value: 'reports',
+            label: t('moderation.tabs.reports'),
+            count: counts?.openCaseCount,
+            isCountMuted: true,
+          },
+          {
+            value: 'verifications',
+            label: t('moderation.tabs.verifications'),
+            count: counts?.verificationCount,
+            isCountMuted: true,
+          },
+          {
+            value: 'endorsements',
+            label: t('moderation.tabs.endorsements'),
+            count: counts?.endorsementCount,
+            isCountMuted: true,
+          },
+        ]}
+      />
       {queueName === 'reports' && <ReportQueue />}
       {queueName === 'verifications' && <VerificationQueue />}
       {queueName === 'endorsements' && <EndorsementQueue />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabsViewport: {flexGrow: 0, flexShrink: 0},
-  tabs: {flexGrow: 1, flexDirection: 'column'},
-});

@@ -18,7 +18,7 @@ export default function OwnProfileScreen(): ReactElement {
       <ProfileActions profile={profile} />
       <IconButton
         icon={Settings}
-        label={t('profiles.settings')}
+        label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />
     </>
