@@ -1,4 +1,5 @@
 import './disableMetadataProbe';
+import './extendKeepAlive';
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';

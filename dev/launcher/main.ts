@@ -15,13 +15,17 @@ async function startBackend(stack: Stack): Promise<void> {
   await startEmulators(stack, {hasFunctions: true, isPersistent: true});
   const server = new LocalServer(stack);
   if ((await getAccounts(server.db).limit(1).get()).empty) {
+    console.log('Creating the sample data…');
     // Triggers run in this process while seeding, which is faster and follows its clock.
     await setTriggersEnabled(stack, false);
     await seedSampleWorld(server);
     await setTriggersEnabled(stack, true);
   }
-  // Starts the callable's worker, so that the first sign-in is not slow.
-  await fetch(getFunctionUrl(stack.ports, 'api'), {method: 'OPTIONS'});
+  // Starts both HTTP workers, so that the first sign-in and the first photo are not slow.
+  await Promise.all([
+    fetch(getFunctionUrl(stack.ports, 'api'), {method: 'OPTIONS'}),
+    fetch(`${getFunctionUrl(stack.ports, 'web')}/health`),
+  ]);
 
   // The emulator runs no schedules.
   const interval = setInterval(
