@@ -161,3 +161,41 @@ test('an edit raises the badge of an approved player, and a cancellation shows l
   await organiser.pressDialogButton('Cancel match');
   await expect(player.getText('Match cancelled')).toBeVisible();
 });
+
+test('a district chip narrows the list and keeps the other district chips', async ({
+  server,
+  openPhone,
+}) => {
+  const city = 'Eskişehir';
+  const user = await server.createUser({city});
+  for (const district of ['Odunpazarı', 'Tepebaşı']) {
+    await postMatch(server, user, {city, district});
+  }
+  const phone = await openPhone(user, {path: '/matches'});
+  await phone.getByRole('radio', /^Tomorrow/).click();
+
+  await phone.getByRole('checkbox', 'Tepebaşı').click();
+
+  await expect(phone.getByRole('heading', 'Odunpazarı')).toBeHidden();
+  await expect(phone.getByRole('heading', 'Tepebaşı')).toBeVisible();
+  await expect(phone.getByRole('checkbox', 'Odunpazarı')).toBeVisible();
+});
+
+test("a responder's name is not truncated on a 320-point screen", async ({
+  server,
+  openPhone,
+}) => {
+  const organiser = await server.createUser();
+  const player = await server.createUser({displayName: 'Kaan Erdoğdu'});
+  const {matchId} = await postMatch(server, organiser, {pending: [player]});
+
+  const phone = await openPhone(organiser, {
+    path: `/m/${matchId}`,
+    viewport: {width: 320, height: 640},
+  });
+
+  const overflowWidth = await phone
+    .getText('Kaan Erdoğdu')
+    .evaluate(({scrollWidth, clientWidth}) => scrollWidth - clientWidth);
+  expect(overflowWidth).toBe(0);
+});

@@ -18,8 +18,8 @@ export default function SectionHeading({
   trailing,
 }: Props): ReactElement {
   return (
-    <Row>
-      <Row style={commonStyles.fill}>
+    <Row isWrapping justify="space-between">
+      <Row style={commonStyles.shrink}>
         <Typography
           role="heading"
           variant="heading"

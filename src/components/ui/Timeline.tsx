@@ -36,22 +36,25 @@ export default function Timeline({
               )}
             </Column>
             <View style={[commonStyles.fill, !isLast && styles.spaced]}>
-              <Typography
-                variant={state === 'empty' ? 'body' : 'bodyStrong'}
-                color={state === 'empty' ? 'muted' : 'ink'}>
-                {title}
-              </Typography>
+              <Row isWrapping justify="space-between">
+                <Typography
+                  variant={state === 'empty' ? 'body' : 'bodyStrong'}
+                  color={state === 'empty' ? 'muted' : 'ink'}
+                  style={commonStyles.shrink}>
+                  {title}
+                </Typography>
+                {time !== undefined && (
+                  <Typography variant="meta" color="muted">
+                    {time}
+                  </Typography>
+                )}
+              </Row>
               {description !== undefined && (
                 <Typography variant="meta" color="muted">
                   {description}
                 </Typography>
               )}
             </View>
-            {time !== undefined && (
-              <Typography variant="meta" color="muted">
-                {time}
-              </Typography>
-            )}
           </Row>
         );
       })}

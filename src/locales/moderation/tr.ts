@@ -85,7 +85,7 @@ export default {
   sources: {
     player: 'Bir oyuncu bildirdi',
     club: 'Bir kulüp bildirdi',
-    automatic: 'Otomatik',
+    automatic: 'Otomatik bildirim',
   },
   masks: {
     phone: 'telefon gizlendi',

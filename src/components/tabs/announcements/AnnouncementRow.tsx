@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {sumCounts} from '../../../../domain/announcements/counts';
 import type {AnnouncementItem} from '../../../../domain/announcements/types';
 import {useAccountPhase} from '../../../hooks/accounts/useAccount';
+import {useIsLargeText} from '../../../hooks/core/useIsLargeText';
 import {useTargetNotices} from '../../../hooks/notices/useUnreadNotices';
 import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
@@ -13,6 +14,7 @@ import {joinDetails} from '../../../utils/formatProfile';
 import {formatElapsedTime} from '../../../utils/formatTime';
 import CountBadge from '../../ui/CountBadge';
 import Icon from '../../ui/Icon';
+import Row from '../../ui/Row';
 import Tag from '../../ui/Tag';
 import Touchable from '../../ui/Touchable';
 import Typography from '../../ui/Typography';
@@ -28,6 +30,7 @@ export default function AnnouncementRow({
   item: AnnouncementItem;
 }): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const canOpen = useAccountPhase() === 'active';
   const {announcement, application, counts} = item;
@@ -74,6 +77,7 @@ export default function AnnouncementRow({
         <Typography variant="meta" color="muted">
           {subtitle}
         </Typography>
+        {isLargeText && <Row>{renderTag()}</Row>}
         {!canOpen && (
           <Typography variant="meta" color="body">
             {announcement.description}
@@ -92,7 +96,7 @@ export default function AnnouncementRow({
         navigation.navigate('Announcement', {announcementId: announcement.id})
       }>
       {content}
-      {renderTag()}
+      {!isLargeText && renderTag()}
       <Icon glyph={ChevronRight} size="inline" color="muted" />
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import Award from 'lucide-react-native/icons/award';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,6 +10,7 @@ import Card from '../../ui/Card';
 import ProfileRow from '../../ui/ProfileRow';
 import Row from '../../ui/Row';
 import Tag from '../../ui/Tag';
+import BadgeTag from '../endorsements/BadgeTag';
 import ApplicantActions from './ApplicantActions';
 import ApplicationTag from './ApplicationTag';
 import {listStyles} from './listStyles';
@@ -53,17 +53,9 @@ export default function ApplicantCard({
       {hasTags && (
         <Row isWrapping gap="xs" style={styles.tags}>
           {profile.isMinor && <Tag label={t('common.minor')} />}
-          {foot !== null && <Tag label={t(`profiles.feet.${foot}`)} />}
+          {foot !== null && <Tag label={t(`scouting.feet.${foot}`)} />}
           {heightCm !== null && <Tag label={`${heightCm} cm`} />}
-          {bestBadge && (
-            <Tag
-              icon={Award}
-              label={joinDetails(
-                t(`common.attributes.${bestBadge.attribute}`),
-                t(`common.badges.${bestBadge.badge}`),
-              )}
-            />
-          )}
+          {bestBadge && <BadgeTag {...bestBadge} />}
         </Row>
       )}
       {application.offer && application.state !== 'rejected' && (

@@ -2,6 +2,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClubPage} from '../../../../domain/clubs/types';
+import {useIsLargeText} from '../../../hooks/core/useIsLargeText';
 import {commonStyles} from '../../../styles/commonStyles';
 import {joinDetails} from '../../../utils/formatProfile';
 import Avatar from '../../ui/Avatar';
@@ -19,6 +20,7 @@ export default function ClubIdentity({
   page: ClubPage;
 }): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const {displayName, city, bio} = profile;
   return (
     <Column gap="lg">
@@ -28,7 +30,9 @@ export default function ClubIdentity({
           <Typography
             role="heading"
             variant={
-              displayName.length > MAX_HERO_NAME_LENGTH ? 'title' : 'hero'
+              isLargeText || displayName.length > MAX_HERO_NAME_LENGTH
+                ? 'title'
+                : 'hero'
             }>
             {displayName}
           </Typography>

@@ -2,10 +2,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ProfileSummary} from '../../../../domain/profiles/types';
+import {useIsLargeText} from '../../../hooks/core/useIsLargeText';
 import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
-import {formatRole} from '../../../utils/formatProfile';
+import {formatRole, joinDetails} from '../../../utils/formatProfile';
 import ProfileRow from '../../ui/ProfileRow';
 import Row from '../../ui/Row';
 import Typography from '../../ui/Typography';
@@ -23,18 +24,21 @@ export default function RosterRow({
   action,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const openProfile = useOpenProfile();
+  const sinceLabel =
+    since !== undefined && t('clubs.roster.since', {year: since.slice(0, 4)});
   return (
     <View style={[commonStyles.borderBottom, styles.row]}>
       <ProfileRow
         profile={profile}
-        subtitle={formatRole(profile)}
+        subtitle={joinDetails(formatRole(profile), isLargeText && sinceLabel)}
         onPress={() => openProfile(profile)}
         trailing={
           <Row>
-            {since !== undefined && (
+            {sinceLabel !== false && !isLargeText && (
               <Typography variant="meta" color="muted">
-                {t('clubs.roster.since', {year: since.slice(0, 4)})}
+                {sinceLabel}
               </Typography>
             )}
             {action}

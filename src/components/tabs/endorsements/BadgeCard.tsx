@@ -53,7 +53,7 @@ export default function BadgeCard({score, showsProgress}: Props): ReactElement {
               {' · '}
             </>
           )}
-          {formatPoints(points)}
+          {formatPoints(points).replace(' ', '\u00a0')}
         </Typography>
       </Column>
       {showsProgress && (

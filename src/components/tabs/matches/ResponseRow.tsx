@@ -1,4 +1,3 @@
-import Award from 'lucide-react-native/icons/award';
 import Hand from 'lucide-react-native/icons/hand';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement, ReactNode} from 'react';
@@ -9,13 +8,13 @@ import type {ResponseWithPlayer} from '../../../hooks/matches/useResponders';
 import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import {commonStyles} from '../../../styles/commonStyles';
 import {avatarSizes, spacing} from '../../../styles/tokens';
-import {joinDetails} from '../../../utils/formatProfile';
 import Column from '../../ui/Column';
 import IconCircle from '../../ui/IconCircle';
 import ProfileRow from '../../ui/ProfileRow';
 import Row from '../../ui/Row';
 import Tag from '../../ui/Tag';
 import Typography from '../../ui/Typography';
+import BadgeTag from '../endorsements/BadgeTag';
 
 interface Props extends ResponseWithPlayer {
   actions?: ReactNode;
@@ -70,15 +69,7 @@ export default function ResponseRow({
             />
           )}
           {profile.isMinor && <Tag label={t('common.minor')} />}
-          {bestBadge && (
-            <Tag
-              icon={Award}
-              label={joinDetails(
-                t(`common.attributes.${bestBadge.attribute}`),
-                t(`common.badges.${bestBadge.badge}`),
-              )}
-            />
-          )}
+          {bestBadge && <BadgeTag {...bestBadge} />}
           {hasPlayedWithCaller && (
             <Tag label={t('matches.responder.playedWithYou')} />
           )}

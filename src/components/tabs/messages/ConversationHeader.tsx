@@ -60,7 +60,7 @@ export default function ConversationHeader({chat}: {chat: Chat}): ReactElement {
         <Row gap="md">
           <ChatAvatar view={chat} size="feed" />
           <View style={commonStyles.fill}>
-            <Typography role="heading" variant="heading" numberOfLines={1}>
+            <Typography role="heading" variant="heading" numberOfLines={2}>
               {formatChatTitle(chat)}
             </Typography>
             {subtitle !== '' && (

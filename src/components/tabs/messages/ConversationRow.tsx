@@ -52,7 +52,7 @@ export default memo(function ConversationRow({item, now}: Props): ReactElement {
         <Row>
           <Typography
             variant="bodyStrong"
-            numberOfLines={1}
+            numberOfLines={2}
             style={commonStyles.fill}>
             {title}
           </Typography>

@@ -59,7 +59,7 @@ export default function CaseSummary({
         <Typography
           variant="meta"
           color="body"
-          numberOfLines={1}
+          numberOfLines={2}
           style={commonStyles.fill}>
           {joinDetails(t(`moderation.targets.${targetType}.name`), authorName)}
         </Typography>

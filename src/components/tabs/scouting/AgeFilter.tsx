@@ -97,6 +97,7 @@ export default function AgeFilter({value, onChange}: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: {rowGap: spacing.sm},
   cell: {
+    flexGrow: 1,
     minWidth: sizes.control,
     borderWidth: sizes.outline,
     borderColor: colors.raised,

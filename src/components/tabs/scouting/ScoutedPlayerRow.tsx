@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {getAttributeScores} from '../../../../domain/endorsements/playStyle';
 import type {ScoutingFilter} from '../../../../domain/scouting/filter';
 import type {ScoutedPlayer} from '../../../../domain/scouting/types';
+import {useIsLargeText} from '../../../hooks/core/useIsLargeText';
 import {useOpenProfile} from '../../../hooks/profiles/useOpenProfile';
 import {commonStyles} from '../../../styles/commonStyles';
 import {spacing} from '../../../styles/tokens';
@@ -29,6 +30,7 @@ function ScoutedPlayerRow({
   filter,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const openProfile = useOpenProfile();
   const score = getAttributeScores(playStyle).find(
     ({attribute}) =>
@@ -41,9 +43,9 @@ function ScoutedPlayerRow({
     <Touchable
       onPress={() => openProfile(profile)}
       style={[commonStyles.borderTop, styles.row]}>
-      <Avatar profile={profile} size="large" />
+      <Avatar profile={profile} size={isLargeText ? 'small' : 'large'} />
       <View style={commonStyles.fill}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
           {profile.displayName}
         </Typography>
         <Typography variant="meta" color="body">
@@ -56,7 +58,7 @@ function ScoutedPlayerRow({
         {profile.isMinor ? (
           <Hint icon={UserRoundCheck} text={t('scouting.followsClub')} />
         ) : (
-          <Typography variant="meta" color="muted" numberOfLines={1}>
+          <Typography variant="meta" color="muted" numberOfLines={2}>
             {joinDetails(
               filter.city === null && profile.city,
               clubName ?? t('scouting.noClub'),

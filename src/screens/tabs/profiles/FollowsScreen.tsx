@@ -57,5 +57,5 @@ export default function FollowsScreen({
 }
 
 const styles = StyleSheet.create({
-  hint: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+  hint: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 });
