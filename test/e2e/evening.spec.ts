@@ -6,6 +6,7 @@ import {
 import {PITCH_ADDRESS, playMatch} from '../support/matches';
 import {expect, test} from './fixtures';
 
+const ACCOUNT_AGE_MS = 30 * DAY_MS;
 const VENUE = {
   city: 'Trabzon',
   district: 'Ortahisar',
@@ -39,11 +40,14 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
   openPhone,
 }) => {
   test.slow();
+  // An endorsement from a new account is held for review.
+  server.advanceTime(-ACCOUNT_AGE_MS);
   const users = await Promise.all(
     NAMES.map(displayName =>
       server.createUser({displayName, city: VENUE.city}),
     ),
   );
+  server.advanceTime(ACCOUNT_AGE_MS);
   const startsAt = Date.now() + 3 * HOUR_MS + 20 * MINUTE_MS;
   await playMatch(server, users[0], [users[2]], {
     ...VENUE,
@@ -152,7 +156,7 @@ test('check evening: a match is filled, refilled after a withdrawal, played and 
     await organiser.auditScreen('match-played');
     await organiser
       .getButton(/^Zeynep Çelik/)
-      .locator('..')
+      .locator('../..')
       .getByRole('button', {name: 'Endorse'})
       .click();
     await organiser.getByRole('checkbox', 'Reflexes').click();

@@ -30,7 +30,7 @@ export default function TabBarItem({
         variant={isFocused ? 'labelStrong' : 'label'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}>
+        maxFontSizeMultiplier={1.1}>
         {t(`common.tabs.${labelKey}`)}
       </Typography>
       <View style={styles.badge}>

@@ -51,7 +51,10 @@ export default function SegmentTabs<Value extends string>({
             {segment.icon && !isLargeText && (
               <Icon glyph={segment.icon} color={color} />
             )}
-            <Typography variant="bodyStrong" color={color}>
+            <Typography
+              variant="bodyStrong"
+              color={color}
+              maxFontSizeMultiplier={1.2}>
               {segment.label}
             </Typography>
             <CountBadge

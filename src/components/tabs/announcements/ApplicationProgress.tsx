@@ -25,6 +25,7 @@ export default function ApplicationProgress({
             style={[styles.track, index <= currentIndex && styles.reached]}
           />
           <Typography
+            maxFontSizeMultiplier={1.1}
             variant={stage === currentStage ? 'captionStrong' : 'caption'}
             color={stage === currentStage ? 'ink' : 'muted'}>
             {t(`announcements.stages.${stage}`)}

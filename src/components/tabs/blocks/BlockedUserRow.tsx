@@ -4,11 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {BlockedUser} from '../../../../domain/blocks/types';
 import type {BlockTarget} from '../../../hooks/blocks/useBlocks';
 import {commonStyles} from '../../../styles/commonStyles';
-import {spacing} from '../../../styles/tokens';
+import {spacing, avatarSizes} from '../../../styles/tokens';
 import {formatParticipantName} from '../../../utils/formatChat';
 import {formatDay} from '../../../utils/formatTime';
 import Button from '../../ui/Button';
 import Row from '../../ui/Row';
+import TrailingRow from '../../ui/TrailingRow';
 import Typography from '../../ui/Typography';
 import ParticipantAvatar from '../messages/ParticipantAvatar';
 
@@ -26,24 +27,30 @@ export default function BlockedUserRow({
   const {t} = useTranslation();
   const displayName = formatParticipantName(user);
   return (
-    <Row gap="md" style={[styles.row, commonStyles.borderBottom]}>
-      <ParticipantAvatar profile={user.profile} size="row" />
-      <View style={commonStyles.fill}>
-        <Typography variant="bodyStrong" numberOfLines={1}>
-          {displayName}
-        </Typography>
-        <Typography variant="meta" color="muted">
-          {t('blocks.blockedOn', {day: formatDay(user.blockedAt, now)})}
-        </Typography>
-      </View>
-      <Button
-        variant="secondary"
-        size="small"
-        label={t('blocks.unblock')}
-        accessibilityLabel={`${t('blocks.unblock')}: ${displayName}`}
-        onPress={() => onUnblock({userId: user.userId, displayName})}
-      />
-    </Row>
+    <TrailingRow
+      leadingWidth={avatarSizes.row + spacing.md}
+      trailing={
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('blocks.unblock')}
+          accessibilityLabel={`${t('blocks.unblock')}: ${displayName}`}
+          onPress={() => onUnblock({userId: user.userId, displayName})}
+        />
+      }
+      style={[styles.row, commonStyles.borderBottom]}>
+      <Row gap="md">
+        <ParticipantAvatar profile={user.profile} size="row" />
+        <View style={commonStyles.fill}>
+          <Typography variant="bodyStrong" numberOfLines={1}>
+            {displayName}
+          </Typography>
+          <Typography variant="meta" color="muted">
+            {t('blocks.blockedOn', {day: formatDay(user.blockedAt, now)})}
+          </Typography>
+        </View>
+      </Row>
+    </TrailingRow>
   );
 }
 

@@ -2,10 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RosterStatus} from '../../../../domain/clubs/types';
 import {useLeaveRoster} from '../../../hooks/clubs/useRosterActions';
-import {commonStyles} from '../../../styles/commonStyles';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
-import Row from '../../ui/Row';
+import TrailingRow from '../../ui/TrailingRow';
 import Typography from '../../ui/Typography';
 import InvitationActions from './InvitationActions';
 
@@ -22,18 +21,20 @@ export default function MembershipCard({clubId, status}: Props): ReactElement {
       {status === 'invited' ? (
         <InvitationActions clubId={clubId} />
       ) : (
-        <Row>
-          <Typography variant="bodyStrong" style={commonStyles.fill}>
+        <TrailingRow
+          trailing={
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('clubs.roster.leave.action')}
+              isLoading={leave.isPending}
+              onPress={() => leave.run({clubId})}
+            />
+          }>
+          <Typography variant="bodyStrong">
             {t('clubs.roster.member')}
           </Typography>
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('clubs.roster.leave.action')}
-            isLoading={leave.isPending}
-            onPress={() => leave.run({clubId})}
-          />
-        </Row>
+        </TrailingRow>
       )}
     </Card>
   );

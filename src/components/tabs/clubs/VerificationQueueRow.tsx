@@ -6,7 +6,7 @@ import {isOverdue} from '../../../../domain/moderation/cases';
 import {useClubCommand} from '../../../hooks/clubs/useClubCommand';
 import {useDisclosure} from '../../../hooks/core/useDisclosure';
 import {commonStyles} from '../../../styles/commonStyles';
-import {colors} from '../../../styles/tokens';
+import {colors, spacing, avatarSizes} from '../../../styles/tokens';
 import {joinDetails} from '../../../utils/formatProfile';
 import {formatElapsedTime} from '../../../utils/formatTime';
 import Avatar from '../../ui/Avatar';
@@ -14,6 +14,7 @@ import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
 import Row from '../../ui/Row';
+import TrailingRow from '../../ui/TrailingRow';
 import Typography from '../../ui/Typography';
 import DeadlineTag from '../moderation/DeadlineTag';
 import DocumentLinks from './DocumentLinks';
@@ -50,16 +51,19 @@ export default function VerificationQueueRow({
         commonStyles.borderBottom,
         isOverdue(request, now) && styles.overdue,
       ]}>
-      <Row gap="md">
-        <Avatar profile={club} />
-        <Column gap="none" style={commonStyles.fill}>
-          <Typography variant="bodyStrong">{name}</Typography>
-          <Typography variant="meta" color="muted">
-            {joinDetails(club.city, formatElapsedTime(submittedAt, now))}
-          </Typography>
-        </Column>
-        <DeadlineTag dueAt={dueAt} now={now} />
-      </Row>
+      <TrailingRow
+        leadingWidth={avatarSizes.row + spacing.md}
+        trailing={<DeadlineTag dueAt={dueAt} now={now} />}>
+        <Row gap="md">
+          <Avatar profile={club} />
+          <Column gap="none" style={commonStyles.fill}>
+            <Typography variant="bodyStrong">{name}</Typography>
+            <Typography variant="meta" color="muted">
+              {joinDetails(club.city, formatElapsedTime(submittedAt, now))}
+            </Typography>
+          </Column>
+        </Row>
+      </TrailingRow>
       <DocumentLinks urls={request.docUrls} />
       <ButtonRow>
         <Button

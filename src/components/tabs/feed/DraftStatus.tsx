@@ -1,17 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {RefusalData} from '../../../../domain/refusal';
 import {useIsOnline} from '../../../hooks/core/useIsOnline';
 import {useOutboxProgress} from '../../../hooks/core/useOutbox';
 import {useDraftActions} from '../../../hooks/feed/useDrafts';
-import {spacing} from '../../../styles/tokens';
 import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
 import Column from '../../ui/Column';
 import ErrorText from '../../ui/ErrorText';
 import Hint from '../../ui/Hint';
-import Row from '../../ui/Row';
 
 interface Props {
   entry: {sequence: number; refusal: RefusalData | null};
@@ -49,7 +47,7 @@ export default function DraftStatus({
       ) : (
         <Hint icon={Clock} text={t('feed.draft.waiting')} />
       )}
-      <Row isWrapping style={styles.actions}>
+      <ButtonRow>
         {refusal && (
           <Button
             variant="secondary"
@@ -70,11 +68,7 @@ export default function DraftStatus({
           label={t('feed.draft.discard')}
           onPress={discard}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {rowGap: spacing.sm},
-});
