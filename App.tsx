@@ -22,7 +22,7 @@ export default function App({platform}: {platform: Platform}): ReactElement {
   const [isLanguageLoaded, setIsLanguageLoaded] = useState(false);
   const pendingLink = usePendingLink();
 
-  useEffect(() => monitorConnectivity(platform.publicUrl), [platform]);
+  useEffect(() => monitorConnectivity(platform), [platform]);
   useEffect(() => {
     readLanguage(platform)
       .then(language => i18n.changeLanguage(language))

@@ -39,6 +39,8 @@ export interface ShareSheet {
   shareText(text: string): Promise<void>;
   /** Offers a UTF-8 text file for saving or sending. */
   shareFile(file: {name: string; type: string; text: string}): Promise<void>;
+  /** Deletes the app's copies of the files that `shareFile` has offered. */
+  removeSharedFiles(): Promise<void>;
 }
 
 /** Everything that an entry point hands to the app. */

@@ -1,6 +1,16 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import App from '../../App';
 import ErrorBoundary from '../../src/components/app/ErrorBoundary';
+import FeedbackProvider from '../../src/components/app/FeedbackProvider';
+import Sheet from '../../src/components/ui/Sheet';
+import {useFeedback} from '../../src/hooks/core/useFeedback';
 import {createTestPlatform} from './testPlatform';
 
 describe('App', () => {
@@ -50,5 +60,38 @@ describe('ErrorBoundary', () => {
       screen.getByRole('button', {name: /Try again|Tekrar dene/}),
     ).toBeOnTheScreen();
     consoleError.mockRestore();
+  });
+});
+
+describe('FeedbackProvider', () => {
+  it('shows a toast inside the open sheet, which covers the screen', () => {
+    let feedback;
+    function Filters({isOpen}) {
+      feedback = useFeedback();
+      return <Sheet title="Filters" isOpen={isOpen} onClose={jest.fn()} />;
+    }
+    render(<Filters isOpen={false} />, {wrapper: FeedbackProvider});
+    screen.rerender(<Filters isOpen />);
+
+    act(() => feedback.showToast('Saved'));
+
+    expect(within(screen.UNSAFE_getByType(Sheet)).getByText('Saved')).toBe(
+      screen.getByText('Saved'),
+    );
+  });
+
+  it('cancels a confirmation that another one replaces', async () => {
+    const {result} = renderHook(useFeedback, {wrapper: FeedbackProvider});
+    const onAnswer = jest.fn();
+
+    for (const title of ['First', 'Second']) {
+      await act(async () => {
+        void result.current
+          .requestConfirmation({title})
+          .then(isConfirmed => onAnswer(title, isConfirmed));
+      });
+    }
+
+    expect(onAnswer.mock.calls).toEqual([['First', false]]);
   });
 });

@@ -8,6 +8,7 @@ import {
   toPickerDate,
 } from '../../src/platform/native/dateInput';
 import {createFirebaseClients} from '../../src/platform/native/firebase';
+import {installFakeClock} from './offline/fakeClock';
 
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
@@ -15,6 +16,9 @@ jest.mock('@sentry/react-native', () => ({
 }));
 
 describe('createFirebaseClients', () => {
+  // Auth leaves its request timer running after a failed `fetch`.
+  installFakeClock();
+
   const options = {projectId: 'demo-jest', apiKey: 'test'};
   const idToken = `header.${btoa(JSON.stringify({sub: 'user1', iat: 0, exp: 3600}))}.signature`;
 

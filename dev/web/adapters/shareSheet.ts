@@ -11,4 +11,6 @@ export const shareSheet: ShareSheet = {
     Object.assign(document.createElement('a'), {href, download: name}).click();
     URL.revokeObjectURL(href);
   },
+  // A download leaves no copy in the page.
+  async removeSharedFiles() {},
 };

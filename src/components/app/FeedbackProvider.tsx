@@ -5,21 +5,19 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {AccessibilityInfo} from 'react-native';
-import {SECOND_MS} from '../../../domain/time';
 import {
   FeedbackContext,
   type Confirmation,
   type Feedback,
 } from '../../hooks/core/useFeedback';
+import {ToastContext, useToastState} from '../../hooks/core/useToast';
 import {formatRefusal} from '../../utils/formatRefusal';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import Toast, {type ToastContent} from '../ui/Toast';
-
-const TOAST_DURATION_MS = 3 * SECOND_MS;
-const ERROR_TOAST_DURATION_MS = 6 * SECOND_MS;
+import Toast from '../ui/Toast';
 
 interface OpenDialog {
+  /** iOS does not retry a modal that it could not present, so a replacing dialog mounts a new one. */
+  key: number;
   confirmation: Confirmation;
   resolve(isConfirmed: boolean): void;
 }
@@ -28,41 +26,42 @@ export default function FeedbackProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
-  const [toast, setToast] = useState<ToastContent | null>(null);
+  const toastState = useToastState();
+  const {setToast} = toastState;
 
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.isError
-      ? ERROR_TOAST_DURATION_MS
-      : TOAST_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  // A dialog that is replaced before its answer counts as cancelled.
+  useEffect(() => () => dialog?.resolve(false), [dialog]);
 
   const feedback = useMemo<Feedback>(
     () => ({
       requestConfirmation: confirmation =>
-        new Promise(resolve => setDialog({confirmation, resolve})),
+        new Promise(resolve =>
+          setDialog(current => ({
+            key: (current?.key ?? 0) + 1,
+            confirmation,
+            resolve,
+          })),
+        ),
       showToast: message => setToast({message, isError: false}),
       showRefusal: refusal =>
         setToast({message: formatRefusal(refusal), isError: true}),
     }),
-    [],
+    [setToast],
   );
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {toast && <Toast {...toast} />}
+      <ToastContext value={toastState}>
+        {children}
+        <Toast />
+      </ToastContext>
       {dialog && (
         <ConfirmDialog
+          key={dialog.key}
           {...dialog.confirmation}
           onAnswer={isConfirmed => {
-            setDialog(null);
             dialog.resolve(isConfirmed);
+            setDialog(null);
           }}
         />
       )}

@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, StyleSheet, View} from 'react-native';
 import type {Confirmation} from '../../hooks/core/useFeedback';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import Button from './Button';
@@ -21,6 +21,8 @@ export default function ConfirmDialog({
   onAnswer,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  // The keyboard would cover the buttons on a small phone.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

@@ -23,8 +23,12 @@ export default function ScrollContent({
     const revealFocusedField = (): void => {
       const field = TextInput.State.currentlyFocusedInput();
       const viewport = scrollRef.current?.getNativeScrollRef();
-      viewport?.measureInWindow((_x, viewportY, _width, viewportHeight) =>
-        field?.measureInWindow((_fieldX, fieldY, _fieldWidth, fieldHeight) => {
+      // Every mounted instance receives the event, also one under a sheet or another screen.
+      if (!field || !viewport?.contains(field)) {
+        return;
+      }
+      viewport.measureInWindow((_x, viewportY, _width, viewportHeight) =>
+        field.measureInWindow((_fieldX, fieldY, _fieldWidth, fieldHeight) => {
           const fieldBottom = fieldY + fieldHeight + FOCUSED_FIELD_MARGIN;
           const overlap = fieldBottom - (viewportY + viewportHeight);
           if (overlap > 0 && viewportHeight > 0) {

@@ -27,11 +27,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalPresence} from '../../hooks/core/useModalPresence';
 import {commonStyles} from '../../styles/commonStyles';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import Footer from './Footer';
 import IconButton from './IconButton';
 import ScrollContent from './ScrollContent';
+import Toast from './Toast';
 import Typography from './Typography';
 
 const ANIMATION = {duration: 180};
@@ -66,6 +68,7 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(isOpen);
   const offset = useSharedValue(height);
+  useModalPresence(isOpen, onClose);
   if (isOpen && !isVisible) {
     setIsVisible(true);
   }
@@ -157,6 +160,7 @@ export default function Sheet({
             {footer && <Footer>{footer}</Footer>}
           </Animated.View>
         </KeyboardAvoidingView>
+        {isOpen && <Toast />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,16 +1,18 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useToastOutlet} from '../../hooks/core/useToast';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import Typography from './Typography';
 
-export interface ToastContent {
-  message: string;
-  isError: boolean;
-}
-
-export default function Toast({message, isError}: ToastContent): ReactElement {
+/** Shows the current toast. Render one at the root and one in each modal. */
+export default function Toast(): ReactElement | null {
   const insets = useSafeAreaInsets();
+  const toast = useToastOutlet();
+  if (!toast) {
+    return null;
+  }
+  const {message, isError} = toast;
   return (
     <View
       role={isError ? 'alert' : 'status'}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {z} from 'zod/v3';
 import {emailSchema} from '../../../domain/schemas';
 import {SignInFlow} from '../../services/accounts/signIn';
@@ -37,7 +38,11 @@ export function useSignIn(): SignIn {
     flow.submitCode(code),
   );
   const requestCode = useAction(
-    (_platform, {email}: {email: string}) => flow.requestCode(email, language),
+    (_platform, {email}: {email: string}) => {
+      // The code step pads only for a keyboard that opens after the step has mounted.
+      Keyboard.dismiss();
+      return flow.requestCode(email, language);
+    },
     {
       onSuccess() {
         submitCode.reset();

@@ -18,7 +18,10 @@ export interface LiveResourceState<Data> extends ResourceState<Data> {
   isReconnecting: boolean;
 }
 
-/** Listens to `resource` until the component unmounts. Null disables the listener. */
+/**
+ * Listens to `resource` until the component unmounts. Null disables the listener.
+ * No `useResource` may share its key: a refetch would find this hook's `skipToken` and fail.
+ */
 export function useLiveResource<Data>(
   resource: LiveResource<Data> | null,
 ): LiveResourceState<Data> {

@@ -28,6 +28,7 @@ export interface PagedResourceState<Item> extends ResourceState<Item[]> {
 const MAX_AUTO_REFETCH_PAGES = 2;
 const STALE_MS = 2 * SECOND_MS;
 const LONG_LIST_STALE_MS = 30 * MINUTE_MS;
+const JOIN_RUNNING_REQUEST = {cancelRefetch: false};
 
 export const DISABLED_QUERY_KEY: QueryKey = ['disabled'];
 
@@ -91,15 +92,21 @@ export function usePagedResource<Item>(
         : STALE_MS,
     meta: {isMirrored: resource?.isMirrored, isPaged: true},
   });
-  const {error, hasNextPage, isFetching, isStale, refetch} = query;
+  const {error, hasNextPage, isFetching, isRefetching, isStale, refetch} =
+    query;
   useRefetchOnFocus({isStale, refetch});
 
   const pages = query.data?.pages;
   const data = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  const fetchNextPage = (): void => {
-    if (hasNextPage && !isFetching) {
-      void query.fetchNextPage();
+  const fetchNextPage = async (): Promise<void> => {
+    if (!hasNextPage) {
+      return;
     }
+    // A list reports its end only once, so a call during a refetch waits instead of being dropped.
+    if (isRefetching) {
+      await refetch(JOIN_RUNNING_REQUEST);
+    }
+    await query.fetchNextPage(JOIN_RUNNING_REQUEST);
   };
 
   // An empty page adds no row, so the list would never report its end again.
@@ -107,7 +114,7 @@ export function usePagedResource<Item>(
   const skipEmptyPage = useEffectEvent(fetchNextPage);
   useEffect(() => {
     if (isLastPageEmpty && !isFetching && !error) {
-      skipEmptyPage();
+      void skipEmptyPage();
     }
   }, [isLastPageEmpty, isFetching, error, pages]);
 

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {
   alertSettingsSchema,
@@ -32,6 +33,7 @@ interface AlertForm {
 export function useAlertForm(savedSettings: AlertSettings | null): AlertForm {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const {showToast} = useFeedback();
   const {userId, city, positions} = useOwnProfile();
   const form = useSchemaForm(
@@ -45,12 +47,15 @@ export function useAlertForm(savedSettings: AlertSettings | null): AlertForm {
     },
   );
   const allowExit = useDiscardGuard(form.formState.isDirty);
+  const queryKey = getAlertSettingsResource(userId).key;
   const save = useAction(
     (platform, settings: AlertSettings | null) =>
       saveAlertSettings(platform, userId, settings),
     {
-      invalidates: [getAlertSettingsResource(userId).key],
+      invalidates: [queryKey],
       onSuccess(_result, settings) {
+        // The form reopens with the cached settings, before a refetch can answer.
+        queryClient.setQueryData(queryKey, settings && {...settings, userId});
         showToast(
           t(settings ? 'matches.alerts.saved' : 'matches.alerts.turnedOff'),
         );

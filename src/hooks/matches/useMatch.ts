@@ -15,7 +15,6 @@ import {
 } from '../../services/matches/resources';
 import {useAccount} from '../accounts/useAccount';
 import {useLiveResource, type LiveResourceState} from '../core/useLiveResource';
-import {useResource} from '../core/useResource';
 
 export interface MatchView {
   match: Match;
@@ -56,7 +55,7 @@ export function useMatch(matchId: string): LiveResourceState<MatchView> {
     ? ((liveAddress ?? listed)?.addressPrivate ?? null)
     : null;
   const organiser =
-    useResource(match ? getProfileResource(match.creatorId) : null).data ??
+    useLiveResource(match ? getProfileResource(match.creatorId) : null).data ??
     listed?.organiser ??
     null;
 

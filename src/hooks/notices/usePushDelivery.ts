@@ -1,6 +1,5 @@
-import {NavigationContainerRefContext} from '@react-navigation/native';
-import {focusManager, hashKey} from '@tanstack/react-query';
-import {useContext, useEffect, useEffectEvent, useRef} from 'react';
+import {focusManager} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {
   isKnownNotice,
   NOTICE_KINDS,
@@ -15,8 +14,7 @@ import {useAction} from '../core/useAction';
 import {useIsOnline} from '../core/useIsOnline';
 import {usePlatform} from '../core/usePlatform';
 import {useSettings} from '../settings/useSettings';
-import {getNoticeRoute} from './noticeRoutes';
-import {useOpenNotice} from './useOpenNotice';
+import {useIsNoticeOnScreen, useOpenNotice} from './useOpenNotice';
 import {usePushPermission} from './usePushPermission';
 import {useUnreadNotices} from './useUnreadNotices';
 
@@ -43,21 +41,13 @@ function useMessageDisplay(isGranted: boolean): void {
   const {pushGateway, localNotices} = usePlatform().notices;
   const userId = useAccount().id;
   const mutedTopics = useSettings().data?.mutedPushTopics ?? [];
-  const navigationContainer = useContext(NavigationContainerRefContext);
+  const isOnScreen = useIsNoticeOnScreen();
 
-  const isOnScreen = (item: NoticeItem): boolean => {
-    const {name, params} = getNoticeRoute(item);
-    const route = navigationContainer?.getCurrentRoute();
-    return (
-      focusManager.isFocused() &&
-      hashKey([name, params]) === hashKey([route?.name, route?.params])
-    );
-  };
   const shouldDisplay = (item: NoticeItem): boolean =>
     isKnownNotice(item.notice) &&
     !item.notice.isRead &&
     !mutedTopics.includes(NOTICE_KINDS[item.notice.kind].topic) &&
-    !isOnScreen(item);
+    !(focusManager.isFocused() && isOnScreen(item));
 
   const {run} = useAction(async (platform, noticeId: string) => {
     const item = await callCommand(platform, 'getNotice', {noticeId});

@@ -1,10 +1,6 @@
 import type {Account} from '../../../domain/accounts/types';
 import type {Profile} from '../../../domain/profiles/types';
-import {
-  createDocumentResource,
-  type LiveResource,
-  type Resource,
-} from '../core/resources';
+import {createDocumentResource, type LiveResource} from '../core/resources';
 
 export function getAccountResource(
   userId: string,
@@ -14,6 +10,6 @@ export function getAccountResource(
 
 export function getProfileResource(
   userId: string,
-): Resource<Profile | null> & LiveResource<Profile | null> {
+): LiveResource<Profile | null> {
   return createDocumentResource(['profiles', userId], {isMirrored: true});
 }

@@ -1,11 +1,9 @@
 import type {QueryClient} from '@tanstack/react-query';
 import type {Platform} from '../../platform/types';
-import {eraseLocalMedia} from '../media/localMedia';
 import {Mirror} from '../offline/mirror';
 import {Outbox} from '../offline/outbox';
 import {outboxOperations} from '../offline/outboxOperations';
 import {createQueryClient} from '../offline/queryClient';
-import {getUserKeyPrefix, removeByPrefix} from '../offline/storage';
 import {getAccountResource, getProfileResource} from './resources';
 
 /** The data layer of one user, or of a visitor. */
@@ -50,15 +48,4 @@ export async function openSession(
     queryClient.clear();
   };
   return {userId, queryClient, outbox, close};
-}
-
-/** Removes the mirror, the drafts and the local media of a user whose session is closed. */
-export async function eraseLocalData(
-  platform: Platform,
-  userId: string,
-): Promise<void> {
-  await removeByPrefix(platform.storage, getUserKeyPrefix(userId));
-  await eraseLocalMedia(platform.media).catch(
-    platform.crashReporter.reportError,
-  );
 }

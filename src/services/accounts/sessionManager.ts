@@ -1,12 +1,13 @@
 import {onAuthStateChanged, signOut} from 'firebase/auth';
 import type {Platform} from '../../platform/types';
 import {removePushToken} from '../notices/pushToken';
-import {eraseLocalData, openSession, type Session} from './session';
+import {eraseCachedData, eraseLocalData} from './localData';
+import {openSession, type Session} from './session';
 
 const STORAGE_KEY = 'session/v1';
 
 interface StoredSession {
-  /** The user whose data is on this device. It outlasts an involuntary sign-out. */
+  /** The user whose drafts are on this device. It outlasts an involuntary sign-out. */
   ownerId: string;
   isSignedIn: boolean;
   /** Set while a chosen sign-out runs, so that the next launch completes an interrupted one. */
@@ -94,6 +95,9 @@ export class SessionManager {
     const ownerId = userId ?? previousOwnerId;
     if (previousOwnerId !== undefined && previousOwnerId !== ownerId) {
       await eraseLocalData(this.platform, previousOwnerId);
+    } else if (previousOwnerId !== undefined && userId === null) {
+      // Auth reports a deleted account and a server error alike, so only the drafts are kept.
+      await eraseCachedData(this.platform, previousOwnerId);
     }
     if (ownerId !== undefined) {
       await this.writeStoredSession({ownerId, isSignedIn: userId !== null});

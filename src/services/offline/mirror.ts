@@ -25,6 +25,10 @@ interface MirrorEntry {
   savedAt: number;
 }
 
+export function getMirrorKeyPrefix(userId: string): string {
+  return `${getUserKeyPrefix(userId)}mirror/v1/`;
+}
+
 function selectMirroredData({meta, state}: Query): unknown {
   if (!meta?.isPaged) {
     return state.data;
@@ -50,10 +54,7 @@ export class Mirror {
     userId: string,
     pinnedKeys: QueryKey[] = [],
   ) {
-    this.store = new RecordStore(
-      platform,
-      `${getUserKeyPrefix(userId)}mirror/v1/`,
-    );
+    this.store = new RecordStore(platform, getMirrorKeyPrefix(userId));
     this.pinnedHashes = pinnedKeys.map(key => hashKey(key));
   }
 

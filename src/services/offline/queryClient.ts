@@ -1,6 +1,6 @@
 import {QueryCache, QueryClient, type QueryKey} from '@tanstack/react-query';
 import {isTransientRefusal, type Refusal} from '../../../domain/refusal';
-import {DAY_MS, SECOND_MS} from '../../../domain/time';
+import {SECOND_MS} from '../../../domain/time';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -38,7 +38,8 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         retry: false,
         staleTime: 2 * SECOND_MS,
-        gcTime: 7 * DAY_MS,
+        // The session clears the cache. An eviction timer would keep its data in memory after that.
+        gcTime: Infinity,
       },
       mutations: {networkMode: 'always', gcTime: 0},
     },

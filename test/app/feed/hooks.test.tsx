@@ -1,12 +1,18 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {AccountContext} from '../../../src/hooks/accounts/useAccount';
 import {PlatformContext} from '../../../src/hooks/core/usePlatform';
+import {usePagedResource} from '../../../src/hooks/core/useResource';
 import {useClipAutoplay} from '../../../src/hooks/feed/useClipAutoplay';
 import {useTextBackup} from '../../../src/hooks/feed/useTextBackup';
 import {useClipPlayback} from '../../../src/hooks/media/useClipPlayback';
+import {createQueryClient} from '../../../src/services/offline/queryClient';
 
-jest.mock('@react-navigation/native', () => ({useIsFocused: () => true}));
+jest.mock('@react-navigation/native', () => ({
+  NavigationContext: require('react').createContext(),
+  useIsFocused: () => true,
+}));
 jest.mock('react-native-reanimated', () => ({useReducedMotion: () => false}));
 
 describe('clip playback', () => {
@@ -77,5 +83,36 @@ describe('useTextBackup', () => {
     renderHook(() => useTextBackup('', false, onRestore), {wrapper});
 
     await waitFor(() => expect(onRestore).toHaveBeenCalledWith('Top corner'));
+  });
+});
+
+describe('usePagedResource', () => {
+  it('loads the next page when the end was reached during a refetch', async () => {
+    const firstPage = {items: ['first'], nextCursor: 'cursor'};
+    const resource = {
+      key: ['list'],
+      fetchPage: async (_platform, cursor) =>
+        cursor ? {items: ['second'], nextCursor: null} : firstPage,
+    };
+    const queryClient = createQueryClient();
+    queryClient.setQueryData(
+      resource.key,
+      {pages: [firstPage], pageParams: [null]},
+      {updatedAt: 1},
+    );
+    const wrapper = ({children}) => (
+      <PlatformContext value={{}}>
+        <QueryClientProvider client={queryClient}>
+          {children}
+        </QueryClientProvider>
+      </PlatformContext>
+    );
+    const {result} = renderHook(() => usePagedResource(resource), {wrapper});
+
+    result.current.fetchNextPage();
+
+    await waitFor(() =>
+      expect(result.current.data).toEqual(['first', 'second']),
+    );
   });
 });

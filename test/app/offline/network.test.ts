@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {onlineManager} from '@tanstack/react-query';
 import {FirebaseError} from 'firebase/app';
+import {enableNetwork} from 'firebase/firestore';
 import {Refusal} from '../../../domain/refusal';
 import {monitorConnectivity} from '../../../src/services/core/connectivity';
 import {toRefusal} from '../../../src/services/core/errors';
@@ -8,6 +9,11 @@ import {startListener} from '../../../src/services/core/listener';
 import {sendRequest, sendWithToken} from '../../../src/services/core/request';
 import {createDeferred, createDevice} from '../../support/device';
 import {advanceClock, installFakeClock} from './fakeClock';
+
+jest.mock('firebase/firestore', () => ({
+  disableNetwork: jest.fn(),
+  enableNetwork: jest.fn(),
+}));
 
 installFakeClock();
 
@@ -199,17 +205,24 @@ describe('toRefusal', () => {
 
 describe('monitorConnectivity', () => {
   let stopMonitor;
-  const reportDisconnection = () =>
-    NetInfo.addEventListener.mock.lastCall[0]({isConnected: false});
+  const reportConnection = type =>
+    NetInfo.addEventListener.mock.lastCall[0]({
+      type,
+      isConnected: type !== 'none',
+    });
 
   beforeEach(() => {
     global.fetch = jest.fn(async () => ({status: 204}));
-    stopMonitor = monitorConnectivity('http://127.0.0.1:1');
+    stopMonitor = monitorConnectivity({
+      ...createDevice(),
+      publicUrl: 'http://127.0.0.1:1',
+    });
+    enableNetwork.mockClear();
   });
   afterEach(() => stopMonitor());
 
   it('stays online when NetInfo is wrong', async () => {
-    reportDisconnection();
+    reportConnection('none');
     await advanceClock();
 
     expect(onlineManager.isOnline()).toBe(true);
@@ -218,7 +231,7 @@ describe('monitorConnectivity', () => {
   it('goes offline when the server is unreachable too', async () => {
     fetch.mockRejectedValue(new TypeError('Network request failed'));
 
-    reportDisconnection();
+    reportConnection('none');
     await advanceClock();
 
     expect(onlineManager.isOnline()).toBe(false);
@@ -240,6 +253,20 @@ describe('monitorConnectivity', () => {
 
     expect(onlineManager.isOnline()).toBe(false);
   });
+
+  it.each([
+    [['none', 'wifi'], 1],
+    [['wifi', 'cellular'], 1],
+    [['wifi', 'wifi', 'none'], 0],
+  ])(
+    'for the connections %j restarts Firestore %i times',
+    async (types, restartCount) => {
+      types.forEach(reportConnection);
+      await advanceClock();
+
+      expect(enableNetwork).toHaveBeenCalledTimes(restartCount);
+    },
+  );
 
   it('sends no probe while online', async () => {
     await advanceClock(60_000);

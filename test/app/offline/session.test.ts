@@ -15,7 +15,11 @@ const ACCOUNT_KEY = getAccountResource('ali').key;
 /** Launches on a device where "ali" is signed in. Auth stalls until the test calls `setUser`. */
 async function launchApp(storage = createMemoryStorage(storedFormatV1)) {
   const files = {listNames: async () => ['draft.jpg'], removeFile: jest.fn()};
-  const device = {...createDevice(storage), media: {files}};
+  const device = {
+    ...createDevice(storage),
+    media: {files},
+    shareSheet: {removeSharedFiles: jest.fn()},
+  };
   const sessions = [];
   const manager = new SessionManager(
     device,
@@ -124,6 +128,19 @@ describe('SessionManager', () => {
     ).toBeUndefined();
   });
 
+  it('stores only the drafts after an involuntary sign-out', async () => {
+    const app = await launchApp();
+
+    await app.setUser(null);
+
+    expect(app.getStoredKeys()).toEqual([
+      'language/v1',
+      'session/v1',
+      'user/ali/outbox/v1/7',
+    ]);
+    expect(app.media.files.removeFile).not.toHaveBeenCalled();
+  });
+
   it('returns the drafts to the same user after an involuntary sign-out', async () => {
     const app = await launchApp();
     await app.setUser(null);
@@ -160,6 +177,14 @@ describe('SessionManager', () => {
     await app.startSignOut();
 
     expect(app.media.files.removeFile).toHaveBeenCalledWith('draft.jpg');
+  });
+
+  it('removes the data export at a chosen sign-out', async () => {
+    const app = await launchApp();
+
+    await app.startSignOut();
+
+    expect(app.shareSheet.removeSharedFiles).toHaveBeenCalled();
   });
 
   it('signs out at once while Auth is stalled, and stays signed out', async () => {

@@ -36,6 +36,8 @@ export default function ClipSurface({
         paused={!isPlaying || !isLoaded}
         muted={isMuted}
         repeat
+        // A repeating clip would keep the display on indefinitely.
+        preventsDisplaySleepDuringVideoPlayback={false}
         resizeMode="contain"
         // A muted clip leaves the user's music playing.
         disableFocus={isMuted}

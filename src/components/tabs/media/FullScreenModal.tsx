@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Modal, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useModalPresence} from '../../../hooks/core/useModalPresence';
 import {colors, radii, spacing} from '../../../styles/tokens';
 import IconButton from '../../ui/IconButton';
+import Toast from '../../ui/Toast';
 
 interface Props {
   /** Read by screen readers. */
@@ -21,6 +23,7 @@ export default function FullScreenModal({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  useModalPresence(true, onClose);
   return (
     <Modal
       transparent
@@ -38,6 +41,7 @@ export default function FullScreenModal({
         <View style={[styles.closeButton, {top: insets.top + spacing.sm}]}>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
+        <Toast />
       </GestureHandlerRootView>
     </Modal>
   );
