@@ -84,6 +84,13 @@ service cloud.firestore {
       return value is string && value.trim().size() > 0 && value.size() <= 80;
     }
 
+    // The plain forms of what domain/contactDetails.ts finds. A trigger masks the others.
+    function hasPlainContactDetails(text) {
+      let emailAddress = '[a-z0-9][a-z0-9._+-]{0,63}@([a-z0-9-]{1,63}[.]){1,4}[a-z]{2,24}';
+      let mobileNumber = '(0|[+]90 ?)5[0-9]{2} ?[0-9]{3} ?[0-9]{2} ?[0-9]{2}';
+      return text.matches('(?is)(.*[[:space:]:(])?(' + emailAddress + '|' + mobileNumber + ')([[:space:],.!?)].*)?');
+    }
+
     function isIntegerBetween(value, minimum, maximum) {
       return value is int && value >= minimum && value <= maximum;
     }
@@ -111,7 +118,9 @@ service cloud.firestore {
           && (data.heightCm == null || isIntegerBetween(data.heightCm, 120, 230))
           && (data.weightKg == null || isIntegerBetween(data.weightKg, 30, 200))
           && isDistinctSubset(data.availability, ['weekday_evening', 'weekend'])
-          && data.bio is string && data.bio.size() <= 500;
+          && data.bio is string && data.bio.size() <= 500
+          && !hasPlainContactDetails(data.displayName)
+          && !hasPlainContactDetails(data.bio);
       }
 
       allow get: if canViewProfile(userId);

@@ -1,5 +1,5 @@
 import type {z} from 'zod/v3';
-import type {Role} from './accounts/types';
+import {PLAYER_ROLES, type Role} from './accounts/types';
 
 /**
  * Who may call a command:
@@ -8,7 +8,19 @@ import type {Role} from './accounts/types';
  * - `account`: an account that is active, pending or suspended.
  * - `active`: an active account, limited to `roles` if they are given.
  */
-export type CommandAccess = 'public' | 'token' | 'account' | 'active';
+type CommandAccess = 'public' | 'token' | 'account' | 'active';
+
+export const PLAYER_ACCESS = {access: 'active', roles: PLAYER_ROLES} as const;
+
+export const MANAGER_ACCESS = {
+  access: 'active',
+  roles: ['club_manager'],
+} as const;
+
+export const MODERATOR_ACCESS = {
+  access: 'active',
+  roles: ['moderator'],
+} as const;
 
 /** Carries a command's result type. It has no value at run time. */
 export interface ResultType<Result> {

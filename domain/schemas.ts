@@ -26,6 +26,8 @@ export const emptySchema = z.object({}).strict();
 
 export const cursorSchema = z.string().max(500).nullable().default(null);
 
+export const pageSchema = z.object({cursor: cursorSchema}).strict();
+
 export const languageSchema = z.enum(LANGUAGES);
 
 export const dateSchema = z

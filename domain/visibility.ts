@@ -14,6 +14,14 @@ export type VisibilitySubject = Pick<
 
 export const VISITOR: Viewer = {id: null, isActive: false};
 
+/** False for a pending, suspended, hidden or deleted profile, which only its owner sees. */
+export function isProfileAvailable({
+  accountState,
+  hidden,
+}: VisibilitySubject): boolean {
+  return accountState === 'active' && !hidden;
+}
+
 /**
  * Whether `viewer` may see the profile, career, shares and media of `subject`.
  * firestore.rules has a function of the same name with the same result.
@@ -26,7 +34,7 @@ export function canViewProfile(
   if (viewer.id === subject.userId) {
     return true;
   }
-  if (subject.accountState !== 'active' || subject.hidden) {
+  if (!isProfileAvailable(subject)) {
     return false;
   }
   return viewer.isActive

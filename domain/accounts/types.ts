@@ -7,7 +7,7 @@ export type AccountState =
 /** Roles that have a player profile. A moderator keeps the rights of a player. */
 export const PLAYER_ROLES = ['player', 'moderator'] as const;
 
-export interface LegalRecord {
+interface LegalRecord {
   version: string;
   recordedAt: number;
 }

@@ -1,9 +1,14 @@
 import {z} from 'zod/v3';
-import {MANAGER_ACCESS, PLAYER_ACCESS} from '../clubs/access';
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  MANAGER_ACCESS,
+  PLAYER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {citySchema} from '../locations';
 import {positionSchema} from '../profiles/positions';
-import {cursorSchema, idSchema} from '../schemas';
+import {cursorSchema, idSchema, pageSchema} from '../schemas';
 import {announcementDetailsSchema} from './details';
 import {offerSchema} from './offer';
 import {
@@ -21,7 +26,6 @@ const announcementWithDetailsSchema = announcementDetailsSchema.extend({
   announcementId: idSchema,
 });
 const applicationSchema = z.object({applicationId: idSchema}).strict();
-const pageSchema = z.object({cursor: cursorSchema}).strict();
 
 /** Null matches every value. */
 const filterSchema = z

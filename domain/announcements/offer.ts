@@ -83,3 +83,13 @@ export function applyOffer(
   }
   return {...offered, offer};
 }
+
+export type ApplicationWithTrial = Application & {offer: {trialAt: number}};
+
+export function hasComingTrial(
+  application: Application,
+  now: number,
+): application is ApplicationWithTrial {
+  const {state, offer} = application;
+  return ['offered', 'accepted'].includes(state) && (offer?.trialAt ?? 0) > now;
+}

@@ -1,6 +1,6 @@
 import {z} from 'zod/v3';
 import {declareResult, type CommandContracts, type Page} from '../command';
-import {cursorSchema, idSchema} from '../schemas';
+import {idSchema, pageSchema} from '../schemas';
 import type {BlockedUser} from './types';
 
 const userAction = {
@@ -14,7 +14,7 @@ export const blocksCommands = {
   unblockUser: userAction,
   listBlockedUsers: {
     access: 'active',
-    input: z.object({cursor: cursorSchema}).strict(),
+    input: pageSchema,
     result: declareResult<Page<BlockedUser>>(),
   },
 } as const satisfies CommandContracts;

@@ -1,10 +1,15 @@
 import {z} from 'zod/v3';
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  MANAGER_ACCESS,
+  MODERATOR_ACCESS,
+  PLAYER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {mediaUrlSchema} from '../media/urls';
-import {MODERATOR_ACCESS} from '../moderation/access';
 import type {ProfileSummary} from '../profiles/types';
-import {cursorSchema, emptySchema, idSchema} from '../schemas';
-import {MANAGER_ACCESS, PLAYER_ACCESS} from './access';
+import {emptySchema, idSchema, pageSchema} from '../schemas';
 import {clubDetailsSchema} from './club';
 import type {ClubPage, RosterStatus, VerificationQueueItem} from './types';
 import {documentUrlsSchema, rejectionSchema} from './verification';
@@ -51,7 +56,7 @@ export const clubsCommands = {
   },
   listVerificationQueue: {
     ...MODERATOR_ACCESS,
-    input: z.object({cursor: cursorSchema}).strict(),
+    input: pageSchema,
     result: declareResult<Page<VerificationQueueItem>>(),
   },
   approveVerification: {...moderatorAction, input: requestSchema},

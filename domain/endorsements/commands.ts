@@ -1,8 +1,12 @@
 import {z} from 'zod/v3';
-import {PLAYER_ROLES} from '../accounts/types';
-import {declareResult, type CommandContracts, type Page} from '../command';
-import {MODERATOR_ACCESS} from '../moderation/access';
-import {cursorSchema, idSchema} from '../schemas';
+import {
+  declareResult,
+  MODERATOR_ACCESS,
+  PLAYER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
+import {idSchema, pageSchema} from '../schemas';
 import {toIssueMessage} from '../validation';
 import {
   ATTRIBUTES,
@@ -13,7 +17,6 @@ import {
 } from './types';
 
 const playerSchema = z.object({playerId: idSchema}).strict();
-const pageSchema = z.object({cursor: cursorSchema}).strict();
 
 const attributesSchema = z
   .array(z.enum(ATTRIBUTES))
@@ -43,8 +46,7 @@ export const endorsementsCommands = {
   },
   /** Takes no user id: a player can list only their own endorsers. */
   listReceivedEndorsements: {
-    access: 'active',
-    roles: PLAYER_ROLES,
+    ...PLAYER_ACCESS,
     input: pageSchema,
     result: declareResult<Page<ReceivedEndorsement>>(),
   },

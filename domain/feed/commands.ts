@@ -1,7 +1,7 @@
 import {z} from 'zod/v3';
 import {declareResult, type CommandContracts, type Page} from '../command';
 import {mediaUrlSchema} from '../media/urls';
-import {cursorSchema, idSchema} from '../schemas';
+import {cursorSchema, idSchema, pageSchema} from '../schemas';
 import {commentContentSchema, shareContentSchema} from './share';
 import type {CommentListItem, ShareListItem} from './types';
 
@@ -29,7 +29,7 @@ export const feedCommands = {
   /** For active accounts. The handler reads the account with the page, which saves a round trip. */
   listFeed: {
     access: 'token',
-    input: z.object({cursor: cursorSchema}).strict(),
+    input: pageSchema,
     result: declareResult<Page<ShareListItem>>(),
   },
   listProfileShares: {

@@ -62,7 +62,7 @@ export const childSafetyEn: LegalText = {
         'Their matches are listed only to other under-18s. An adult can open one only with mutual following.',
         'A one-to-one chat with an adult needs mutual following.',
         'Phone numbers, e-mail addresses and social media handles shared in a chat with adults are reported to moderators automatically.',
-        'The location is removed from photos and clips.',
+        'The location is removed from photos and videos.',
       ],
     },
     {

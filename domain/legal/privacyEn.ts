@@ -11,7 +11,7 @@ export const privacyEn: LegalText = {
       items: [
         'Account: your e-mail address, birth date, account type and settings, and when you accepted the terms and were given this notice.',
         'Profile: your name, photo, city, positions, foot, height, weight, availability, description and career. For clubs, also verification documents.',
-        'Content: your shares, comments and messages. We remove the location from photos and clips before publishing them.',
+        'Content: your shares, comments and messages. We remove the location from photos and videos before publishing them.',
         'Activity: follows, likes, matches and pitch addresses, match alerts, applications, rosters, endorsements, blocks and notifications.',
         'Safety: reports and moderators’ decisions; a keyed hash of your IP address, to limit requests for codes; server access logs; error reports with identifying details removed.',
         'If you are under 18: your guardian’s e-mail address, the name they typed when consenting, and the date of consent.',

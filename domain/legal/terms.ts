@@ -65,7 +65,7 @@ export const termsEn: LegalText = {
       items: [
         'Harassment, threats, hate speech, and sexual or violent content.',
         'Any behaviour that abuses or endangers children.',
-        'Posing as another person or club; fake matches, announcements, documents or endorsements.',
+        'Posing as another person or club; fake matches, openings, documents or endorsements.',
         'Fraud, betting, advertising and spam.',
         'Putting a phone number or e-mail address in public text; sharing someone’s details or picture without permission.',
       ],

@@ -1,6 +1,10 @@
 import {z} from 'zod/v3';
-import {PLAYER_ROLES} from '../accounts/types';
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  PLAYER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {MAX_NAME_LENGTH} from '../limits';
 import {citySchema, districtSchema} from '../locations';
 import {cursorSchema, dateSchema, emptySchema, idSchema} from '../schemas';
@@ -8,8 +12,7 @@ import {MAX_DISTRICTS} from './alerts';
 import {matchDetailsSchema} from './details';
 import type {Match, MatchListItem, Responder} from './types';
 
-const playerAccess = {access: 'active', roles: PLAYER_ROLES} as const;
-const playerAction = {...playerAccess, result: declareResult()};
+const playerAction = {...PLAYER_ACCESS, result: declareResult()};
 
 const matchSchema = z.object({matchId: idSchema}).strict();
 const responseSchema = matchSchema.extend({playerId: idSchema});
@@ -31,14 +34,14 @@ export type MatchFilter = z.output<typeof filterSchema>;
 export const matchesCommands = {
   /** `isCreated` is false for a replay, which changes nothing. */
   createMatch: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: matchWithDetailsSchema,
     result: declareResult<{isCreated: boolean}>(),
   },
   editMatch: {...playerAction, input: matchWithDetailsSchema},
   cancelMatch: {...playerAction, input: matchSchema},
   repeatMatch: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: matchSchema,
     result: declareResult<{matchId: string}>(),
   },
@@ -52,24 +55,24 @@ export const matchesCommands = {
   /** Declines a pending response, or removes an approved player. */
   declineResponse: {...playerAction, input: responseSchema},
   listMatches: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: filterSchema.extend({cursor: cursorSchema}),
     result: declareResult<Page<MatchListItem>>(),
   },
   listMyMatches: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: z
       .object({period: z.enum(['upcoming', 'past']), cursor: cursorSchema})
       .strict(),
     result: declareResult<Page<MatchListItem>>(),
   },
   listResponders: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: matchSchema,
     result: declareResult<Responder[]>(),
   },
   getLatestOwnMatch: {
-    ...playerAccess,
+    ...PLAYER_ACCESS,
     input: emptySchema,
     result: declareResult<{match: Match; addressPrivate: string} | null>(),
   },

@@ -10,7 +10,7 @@ import {MATCH_LEVELS, type Match, type MatchDetails} from './types';
 
 export const MAX_MISSING_COUNT = 10;
 export const MAX_KEEPER_COUNT = 2;
-export const MAX_FEE = 10_000;
+const MAX_FEE = 10_000;
 export const TEAM_SIZES = [5, 6, 7, 8, 9, 10, 11];
 
 /** 1 January 10000: later values have no four-digit year. */

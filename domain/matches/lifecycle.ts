@@ -37,6 +37,7 @@ export function buildMatch(
     needsKeeper: details.keeperCount > 0,
     neighbourhoodKey: toNeighbourhoodKey(details.neighbourhood),
     hidden: false,
+    isPaused: false,
     remindAt: getReminderTime(details.startsAt, now),
     createdAt: now,
   };
@@ -72,6 +73,15 @@ export function applyEdit(
 export function applyCancellation(match: Match, now: number): Match {
   assertNotEnded(match, now);
   return {...match, state: 'cancelled', remindAt: null};
+}
+
+/** The neighbourhood is free text and can be why `match` is hidden, so the district then replaces it. */
+export function getLocationName({
+  hidden,
+  district,
+  neighbourhood,
+}: Match): string {
+  return hidden ? district : neighbourhood;
 }
 
 /** "Fikirtepe", "FİKİRTEPE Mah." and "fikirtepe mahallesi" have the same key. */

@@ -3,7 +3,7 @@ import type {Match, MatchState} from './types';
 
 export const MAX_DAYS_AHEAD = 90;
 export const PLAYED_AFTER_MS = 3 * HOUR_MS;
-export const REMINDER_LEAD_MS = 3 * HOUR_MS;
+const REMINDER_LEAD_MS = 3 * HOUR_MS;
 export const WEEK_MS = 7 * DAY_MS;
 
 /** The states of a match that is neither cancelled nor played. */

@@ -4,7 +4,7 @@ export type MatchState = 'open' | 'full' | 'cancelled' | 'played';
 export type ResponseState = 'pending' | 'approved' | 'declined' | 'withdrawn';
 
 export const MATCH_LEVELS = ['casual', 'intermediate', 'competitive'] as const;
-export type MatchLevel = (typeof MATCH_LEVELS)[number];
+type MatchLevel = (typeof MATCH_LEVELS)[number];
 
 /** What the organiser enters, apart from the address. */
 export interface MatchDetails {
@@ -37,6 +37,8 @@ export interface Match extends MatchDetails {
   neighbourhoodKey: string;
   isCreatorMinor: boolean;
   hidden: boolean;
+  /** Its players were told not to attend, because it is hidden or its organiser is unavailable. */
+  isPaused: boolean;
   /** Null once the reminder is sent, or if the match was posted too late for one. */
   remindAt: number | null;
   createdAt: number;

@@ -16,7 +16,7 @@ export interface PairState {
 interface ChatState {
   isMixedAge: boolean;
   pair: PairState | null;
-  match: Pick<Match, 'startsAt' | 'hidden'> | null;
+  match: Pick<Match, 'startsAt' | 'hidden' | 'isPaused'> | null;
 }
 
 /** A block and an inactive partner share one reason, so that nobody is told of a block. */
@@ -24,7 +24,11 @@ export function getReadOnlyReason(
   {isMixedAge, pair, match}: ChatState,
   now: number,
 ): ReadOnlyReason | null {
-  if (match?.hidden || (pair && (pair.hasBlock || !pair.isPartnerActive))) {
+  if (
+    match?.hidden ||
+    match?.isPaused ||
+    (pair && (pair.hasBlock || !pair.isPartnerActive))
+  ) {
     return 'chatClosed';
   }
   if (

@@ -3,8 +3,8 @@ import {declareResult, type CommandContracts, type Page} from '../command';
 import {
   compositeIdSchema,
   createTextSchema,
-  cursorSchema,
   idSchema,
+  pageSchema,
 } from '../schemas';
 import {MAX_MESSAGE_LENGTH} from './conversation';
 import {
@@ -24,7 +24,6 @@ const conversationSchema = z
   .object({conversationId: compositeIdSchema})
   .strict();
 const answerSchema = z.object({fromId: idSchema}).strict();
-const pageSchema = z.object({cursor: cursorSchema}).strict();
 
 export const messagesCommands = {
   sendMessageRequest: {

@@ -47,7 +47,13 @@ export function getPartnerId(
 }
 
 export function createParticipation(now: number): Participation {
-  return {joinedAt: now, sentSequence: 0, notifiedAt: 0, isKnownAdult: false};
+  return {
+    joinedAt: now,
+    leftAt: null,
+    sentSequence: 0,
+    notifiedAt: 0,
+    isKnownAdult: false,
+  };
 }
 
 export function createConversation(

@@ -51,6 +51,8 @@ export interface HiddenMessage extends MessageKey {
 /** What a conversation records of one user. Every member can read it. */
 export interface Participation {
   joinedAt: number;
+  /** When the user withdrew or was removed from the match. Null for a member. */
+  leftAt: number | null;
   /** The `sequence` of the user's latest message, or 0. */
   sentSequence: number;
   /** When a new-message notice was last due to the user, or 0. */

@@ -27,6 +27,9 @@ function listPartyIds(
   {targetType, targetId, copyAuthorIds}: Report,
   authorId: string,
 ): string[] {
+  if (targetType === 'match') {
+    return copyAuthorIds;
+  }
   if (targetType !== 'message') {
     return [authorId];
   }
@@ -66,11 +69,13 @@ export function buildCase(firstReport: Report, authorId: string): ReportCase {
 /** The case keeps the deadline of its first report. */
 export function addReportToCase(
   reportCase: ReportCase,
-  {reason}: Report,
+  report: Report,
 ): ReportCase {
+  const newPartyIds = listPartyIds(report, reportCase.authorId);
   return {
     ...reportCase,
-    reasons: [...new Set([...reportCase.reasons, reason])],
+    partyIds: [...new Set([...reportCase.partyIds, ...newPartyIds])],
+    reasons: [...new Set([...reportCase.reasons, report.reason])],
     reportCount: reportCase.reportCount + 1,
   };
 }

@@ -1,8 +1,12 @@
 import {z} from 'zod/v3';
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  MODERATOR_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {MAX_NAME_LENGTH} from '../limits';
-import {cursorSchema, emptySchema, idSchema} from '../schemas';
-import {MODERATOR_ACCESS} from './access';
+import {cursorSchema, emptySchema, idSchema, pageSchema} from '../schemas';
 import {decisionReasonSchema} from './cases';
 import {reportDetailsSchema, reportTargetSchema} from './reports';
 import {CASE_ACTIONS} from './types';
@@ -40,7 +44,7 @@ export const moderationCommands = {
   /** The open cases, oldest first. */
   listReportCases: {
     ...MODERATOR_ACCESS,
-    input: z.object({cursor: cursorSchema}).strict(),
+    input: pageSchema,
     result: declareResult<Page<QueueItem>>(),
   },
   countModerationQueues: {

@@ -9,16 +9,11 @@ export interface MaskedContent extends Omit<Content, 'text'> {
 }
 
 export function toMaskedSegments(text: string): TextSegment[] {
-  const details = findContactDetails(text).sort(
-    (first, second) => first.start - second.start,
-  );
   const segments: TextSegment[] = [];
   let offset = 0;
-  for (const {kind, start, end} of details) {
-    if (start >= offset) {
-      segments.push(text.slice(offset, start), {maskedKind: kind});
-    }
-    offset = Math.max(offset, end);
+  for (const {kind, start, end} of findContactDetails(text)) {
+    segments.push(text.slice(offset, start), {maskedKind: kind});
+    offset = end;
   }
   return [...segments, text.slice(offset)].filter(segment => segment !== '');
 }

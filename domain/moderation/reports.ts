@@ -37,6 +37,15 @@ export const reportDetailsSchema = z.object({
   }).default(''),
 });
 
+const POST_REASONS: ReportReason[] = [
+  'childSafety',
+  'contactDetails',
+  'harassment',
+  'inappropriate',
+  'spam',
+  'other',
+];
+
 /** The reasons that the report sheet offers. */
 export const REASONS_BY_TARGET_TYPE: Record<ReportTargetType, ReportReason[]> =
   {
@@ -56,33 +65,13 @@ export const REASONS_BY_TARGET_TYPE: Record<ReportTargetType, ReportReason[]> =
       'spam',
       'other',
     ],
-    share: [
-      'childSafety',
-      'contactDetails',
-      'harassment',
-      'inappropriate',
-      'spam',
-      'other',
-    ],
-    comment: [
-      'childSafety',
-      'contactDetails',
-      'harassment',
-      'inappropriate',
-      'spam',
-      'other',
-    ],
-    message: [
-      'childSafety',
-      'contactDetails',
-      'harassment',
-      'inappropriate',
-      'spam',
-      'other',
-    ],
+    share: POST_REASONS,
+    comment: POST_REASONS,
+    message: POST_REASONS,
     match: [
       'childSafety',
       'contactDetails',
+      'harassment',
       'inappropriate',
       'misleading',
       'spam',

@@ -5,6 +5,9 @@ export const REVIEW_DEADLINE_MS = 24 * HOUR_MS;
 /** How many earlier messages the report of a message copies. */
 export const PRECEDING_MESSAGE_COUNT = 5;
 
+/** How many chat messages a former member's report of a match copies. */
+export const MATCH_CHAT_MESSAGE_COUNT = 50;
+
 export const REPORT_TARGET_TYPES = [
   'profile',
   'share',
@@ -49,7 +52,7 @@ export interface Content {
 export interface ContentCopy {
   /** Null after its author's erasure. */
   content: Content | null;
-  /** The messages before a message, oldest first, or the share of a comment. */
+  /** The messages before a message, oldest first, the share of a comment, or the chat of a match that the reporter has left. */
   precedingContent: Content[];
 }
 
@@ -77,7 +80,7 @@ export interface ReportCase extends ReportTarget {
   id: string;
   targetKey: string;
   authorId: string;
-  /** The author and, for a message, the others in that exchange. */
+  /** The author and, for a message or a match's chat, the others in that exchange. */
   partyIds: string[];
   state: ReportState;
   reasons: ReportReason[];

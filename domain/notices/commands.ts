@@ -1,12 +1,12 @@
 import {z} from 'zod/v3';
 import {declareResult, type CommandContracts, type Page} from '../command';
-import {cursorSchema, idSchema} from '../schemas';
+import {idSchema, pageSchema} from '../schemas';
 import {MAX_UNREAD_NOTICES, type NoticeItem} from './types';
 
 export const noticesCommands = {
   listNotices: {
     access: 'active',
-    input: z.object({cursor: cursorSchema}).strict(),
+    input: pageSchema,
     result: declareResult<Page<NoticeItem>>(),
   },
   /** Returns null for a notice that the caller's inbox would not list. */

@@ -1,6 +1,10 @@
 import {z} from 'zod/v3';
-import {PLAYER_ROLES} from '../accounts/types';
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  PLAYER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {MAX_NAME_LENGTH} from '../limits';
 import {mediaUrlSchema} from '../media/urls';
 import {
@@ -17,8 +21,7 @@ const userSchema = z.object({userId: idSchema}).strict();
 export const profilesCommands = {
   /** Null removes the photo. */
   setProfilePhoto: {
-    access: 'active',
-    roles: PLAYER_ROLES,
+    ...PLAYER_ACCESS,
     input: z.object({photoUrl: mediaUrlSchema.nullable()}).strict(),
     result: declareResult(),
   },

@@ -1,4 +1,9 @@
-import {declareResult, type CommandContracts, type Page} from '../command';
+import {
+  declareResult,
+  MANAGER_ACCESS,
+  type CommandContracts,
+  type Page,
+} from '../command';
 import {cursorSchema} from '../schemas';
 import {toIssueMessage} from '../validation';
 import {scoutingFilterSchema} from './filter';
@@ -6,8 +11,7 @@ import type {ScoutedPlayer} from './types';
 
 export const scoutingCommands = {
   scoutPlayers: {
-    access: 'active',
-    roles: ['club_manager'],
+    ...MANAGER_ACCESS,
     input: scoutingFilterSchema
       .extend({cursor: cursorSchema})
       .refine(

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {crc32} from 'node:zlib';
 import fc from 'fast-check';
+import {BufferSource, Input, MP4} from 'mediabunny';
 import sharp from 'sharp';
 import {MEGABYTE} from '../../domain/media/limits';
 import {prepareUpload} from '../../functions/src/media/prepareUpload';
@@ -132,6 +133,27 @@ describe('prepareUpload for clips', () => {
       assert.ok(!bytes.includes(LATITUDE));
     });
   }
+
+  it('removes the frames that trimming left before the start', async () => {
+    const {bytes, durationSec} = await prepareUpload(
+      readClip('trimmed.mp4'),
+      'video',
+    );
+
+    const clip = new Input({source: new BufferSource(bytes), formats: [MP4]});
+    const track = await clip.getPrimaryVideoTrack();
+    const {packetCount} = await track.computePacketStats();
+    assert.deepEqual([packetCount, durationSec], [30, 3]);
+  });
+
+  it('keeps all played frames of a trimmed clip that has no later key frame', async () => {
+    const {durationSec} = await prepareUpload(
+      readClip('trimmed-one-key-frame.mp4'),
+      'video',
+    );
+
+    assert.equal(durationSec, 2.3);
+  });
 
   it('keeps the rotation', async () => {
     const {width, height} = await prepareUpload(

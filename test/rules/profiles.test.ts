@@ -11,6 +11,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 import {CITIES} from '../../domain/locations';
+import {profileFormSchema} from '../../domain/profiles/details';
 import {POSITIONS} from '../../domain/profiles/positions';
 import {CAREER_DETAILS} from '../support/profiles';
 import {
@@ -94,6 +95,17 @@ describe('profile rules', () => {
         ));
     }
 
+    for (const bio of [
+      'Lisans no 5320001122, 2023-2024-2025',
+      'Forma: 05 32 10 11 22, maç@21.00',
+      '@ornek.kaptan',
+    ]) {
+      it(`accepts the bio "${bio}", as the editor does`, async () => {
+        assert.ok(profileFormSchema.shape.bio.safeParse(bio).success);
+        assert.equal(await isAllowed('owner', updateOwnProfile({bio})), true);
+      });
+    }
+
     it('accepts all 81 cities', async () => {
       const outcomes = await Promise.all(
         CITIES.map(city => isAllowed('owner', updateOwnProfile({city}))),
@@ -116,6 +128,13 @@ describe('profile rules', () => {
       ['a weight of 201', {weightKg: 201}],
       ['an unknown availability', {availability: ['always']}],
       ['a bio of 501 characters', {bio: 'a'.repeat(501)}],
+      ['an e-mail address in the name', {displayName: 'Efe@Example.com'}],
+      [
+        'an e-mail address in the bio',
+        {bio: 'Sol bek.\nefe.k@example.com.tr, yaz'},
+      ],
+      ['a mobile number in the name', {displayName: 'Efe 05320001122'}],
+      ['a mobile number in the bio', {bio: 'Tel:+90 532 000 11 22.\nSol bek'}],
       ['a bio that is not a string', {bio: ['text']}],
       ['a removed field', {bio: deleteField()}],
       ['an extra field', {phone: '0532 123 45 67'}],

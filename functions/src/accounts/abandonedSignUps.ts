@@ -3,6 +3,7 @@ import type {Context} from '../core/context';
 import {readDocument} from '../core/firestore';
 import {enqueueJob, getJobs, type JobDefinition} from '../core/jobs';
 import {getAccountRef} from './store';
+import {deleteAuthUser} from './tokens';
 
 const SIGN_UP_LIFETIME_MS = 30 * DAY_MS;
 
@@ -11,7 +12,7 @@ export const abandonedSignUpJob: JobDefinition<{userId: string}> = {
   kind: 'deleteAbandonedSignUp',
   async runPage({db, auth}, {userId}) {
     if (!(await readDocument(db, getAccountRef(db, userId)))) {
-      await auth.deleteUsers([userId]);
+      await deleteAuthUser(auth, userId);
     }
     return null;
   },

@@ -38,7 +38,7 @@ export const CONSENT_TEXT = {
     introduction:
       'This player asks for your consent to join Verkaç, an amateur football app:',
     facts: [
-      'They can keep a profile, share photos and short clips, join five-a-side matches and apply to clubs.',
+      'They can keep a profile, share photos and short videos, join five-a-side matches and apply to clubs.',
       'Their profile and shares are closed to visitors and search engines. Their e-mail address and birth date are shown to no one.',
       'A one-to-one chat with an adult needs mutual following. Match chats can include adults; contact details shared in these chats are reported to moderators.',
       'We e-mail you when they are approved for a match or get an offer.',

@@ -4,6 +4,7 @@ import type {Context} from '../core/context';
 import {readDocuments, type Writer} from '../core/firestore';
 import {enqueueJob, type JobDefinition} from '../core/jobs';
 import type {MailContent} from '../mail/mailer';
+import {MAIL_LIFETIME_MS} from '../mail/mailQueue';
 import {getProfileRef} from '../profiles/store';
 import {getAccountRef, getGuardianRef} from './store';
 
@@ -14,9 +15,13 @@ const PLAYER_LABEL = {tr: 'Oyuncu', en: 'Player'};
 export const guardianMailJob: JobDefinition<{
   childId: string;
   content: LocalizedMail;
+  expiresAt: number;
 }> = {
   kind: 'sendGuardianMail',
-  async runPage({db, mailer, now}, {childId, content}) {
+  async runPage({db, mailer, now}, {childId, content, expiresAt}) {
+    if (expiresAt <= now) {
+      return null;
+    }
     const [account, profile, guardian] = await readDocuments(db, [
       getAccountRef(db, childId),
       getProfileRef(db, childId),
@@ -45,7 +50,7 @@ export function enqueueGuardianMail(
     context,
     writer,
     guardianMailJob,
-    {childId, content},
+    {childId, content, expiresAt: context.now + MAIL_LIFETIME_MS},
     {ownerId: childId},
   );
 }

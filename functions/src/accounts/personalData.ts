@@ -7,6 +7,7 @@ import {getProfileRef} from '../profiles/store';
 import {getChallenges} from './challenges';
 import {getGuardianLinks} from './guardianLinks';
 import {getAccountRef, getGuardianRef} from './store';
+import {deleteAuthUser} from './tokens';
 
 /** An account without personal data. It signs out the devices whose ID token is still valid. */
 function createTombstone(userId: string): Account {
@@ -35,7 +36,7 @@ export const accountsPersonalData: PersonalData = {
 
   async eraseData({db, auth}, userId) {
     const account = await readDocument(db, getAccountRef(db, userId));
-    await auth.deleteUsers([userId]);
+    await deleteAuthUser(auth, userId);
     if (account?.email) {
       await deleteQuery(getChallenges(db).where('email', '==', account.email));
     }

@@ -12,6 +12,20 @@ function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof Error && 'code' in error && error.code === code;
 }
 
+/** Idempotent. `deleteUsers` is unsuitable: it allows one request a second and resolves on a failure. */
+export async function deleteAuthUser(
+  auth: Auth,
+  userId: string,
+): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    if (!hasErrorCode(error, 'auth/user-not-found')) {
+      throw error;
+    }
+  }
+}
+
 export async function findAuthUser(
   auth: Auth,
   identifier: {email: string} | {uid: string},
@@ -33,7 +47,7 @@ export async function getOrCreateAuthUser(
     return existingUser;
   }
   if (existingUser) {
-    await auth.deleteUsers([existingUser.uid]);
+    await deleteAuthUser(auth, existingUser.uid);
   }
   try {
     return await auth.createUser({email, emailVerified: true});

@@ -1,4 +1,5 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+import {hasComingTrial} from '../../../domain/announcements/offer';
 import {resolveApplication} from '../../../domain/announcements/stateMachine';
 import type {
   Announcement,
@@ -10,6 +11,7 @@ import {Refusal} from '../../../domain/refusal';
 import type {CallerContext, Context} from '../core/context';
 import {readDocument} from '../core/firestore';
 import {writeNotice, type NewNotice} from '../notices/writeNotice';
+import {announceTrialCancellation} from './cancelTrials';
 import {
   getAnnouncementRef,
   getApplicationCountsRef,
@@ -78,5 +80,9 @@ export function writeApplication(
   const kind = NOTICE_KIND_BY_EVENT[next.lastEvent];
   if (kind) {
     writeNotice(context, transaction, createNotice(next, kind));
+  }
+  const isRetracted = ['reject', 'close'].includes(next.lastEvent);
+  if (isRetracted && previous && hasComingTrial(previous, context.now)) {
+    announceTrialCancellation(context, transaction, previous);
   }
 }

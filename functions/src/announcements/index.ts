@@ -1,5 +1,9 @@
 import type {announcementsCommands} from '../../../domain/announcements/commands';
 import type {ServerArea} from '../core/area';
+import {
+  cancelTrialsAfterProfileWrite,
+  trialCancellationJob,
+} from './cancelTrials';
 import {closeAnnouncement, rejectionJob} from './closeAnnouncement';
 import {
   makeOffer,
@@ -38,5 +42,6 @@ export const announcementsArea: ServerArea<typeof announcementsCommands> = {
     listMyApplications,
     listApplicants,
   },
-  jobs: [rejectionJob],
+  triggers: {profiles: cancelTrialsAfterProfileWrite},
+  jobs: [rejectionJob, trialCancellationJob],
 };

@@ -10,6 +10,7 @@ import {
   readDocument,
 } from '../core/firestore';
 import {writeNotice} from '../notices/writeNotice';
+import {cancelUnavailableTrials} from './cancelTrials';
 import {
   getAnnouncements,
   getApplicationCountsRef,
@@ -77,6 +78,7 @@ export const announcementsPersonalData: PersonalData = {
       getApplications(db).where('playerId', '==', userId),
       document => eraseApplication(document.ref),
     );
+    await cancelUnavailableTrials(context, userId);
     // Applications go first, so that none exists without its counts.
     await eraseReceivedApplications(context, userId);
     await forEachDocument(

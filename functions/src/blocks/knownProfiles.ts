@@ -1,5 +1,6 @@
 import {toProfileSummary} from '../../../domain/profiles/profile';
 import type {ProfileSummary} from '../../../domain/profiles/types';
+import {isProfileAvailable} from '../../../domain/visibility';
 import type {CallerContext} from '../core/context';
 import {readDocuments} from '../core/firestore';
 import {getProfileRef} from '../profiles/store';
@@ -25,7 +26,7 @@ export async function readKnownProfiles(
   ]);
   const summaries = new Map<string, ProfileSummary>();
   profiles.forEach((profile, index) => {
-    if (profile?.accountState === 'active' && !profile.hidden) {
+    if (profile && isProfileAvailable(profile)) {
       const summary = toProfileSummary(profile);
       summaries.set(
         profile.userId,

@@ -1,11 +1,7 @@
 import {endsVerification} from '../../../domain/clubs/club';
 import type {ParsedInput} from '../../../domain/commands';
 import type {CallerContext} from '../core/context';
-import {
-  attachUpload,
-  readAttachableUpload,
-  releaseUpload,
-} from '../media/attachments';
+import {releaseUpload, replaceProfilePhoto} from '../media/attachments';
 import {readClubAndRequest, writeClub} from './clubStore';
 import {getVerificationRequestRef} from './store';
 
@@ -33,18 +29,7 @@ export async function setClubLogo(
   const {db, callerId} = context;
   await db.runTransaction(async transaction => {
     const {club} = await readClubAndRequest(db, transaction, callerId);
-    if (logoUrl === club.logoUrl) {
-      return;
-    }
-    if (logoUrl !== null) {
-      const upload = await readAttachableUpload(context, transaction, {
-        url: logoUrl,
-        kind: 'photo',
-        usage: {type: 'profilePhoto'},
-      });
-      attachUpload(context, transaction, upload);
-    }
-    releaseUpload(context, transaction, club.logoUrl);
+    await replaceProfilePhoto(context, transaction, club.logoUrl, logoUrl);
     writeClub(db, transaction, {...club, logoUrl});
   });
 }

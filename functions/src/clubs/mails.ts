@@ -10,6 +10,7 @@ const TEXT = {
   tr: {
     offer: 'Çocuğunuz bir kulüpten teklif aldı',
     invitation: 'Çocuğunuz bir kulübün kadrosuna davet edildi',
+    trialCancelled: 'Çocuğunuzun denemesi iptal oldu, denemeye gitmemeli',
     verifiedClub: 'Doğrulanmış kulüp',
     unverifiedClub: 'Doğrulanmamış kulüp',
     trialAt: 'Deneme tarihi',
@@ -19,6 +20,7 @@ const TEXT = {
   en: {
     offer: 'Your child received an offer from a club',
     invitation: "Your child was invited to a club's roster",
+    trialCancelled: "Your child's trial is off, and they should not go",
     verifiedClub: 'Verified club',
     unverifiedClub: 'Unverified club',
     trialAt: 'Trial date',
@@ -26,6 +28,12 @@ const TEXT = {
     note: "The club's note",
   },
 };
+
+function formatTrialTime(trialAt: number, language: Language): string {
+  return toTurkeyClock(trialAt)
+    .locale(language)
+    .format('D MMMM YYYY dddd, HH:mm');
+}
 
 /** Describes `offer`, or a roster invitation if it is null. */
 function createMail(
@@ -36,11 +44,7 @@ function createMail(
   const text = TEXT[language];
   const title = offer ? text.offer : text.invitation;
   const clubLabel = club.isVerified ? text.verifiedClub : text.unverifiedClub;
-  const trialTime =
-    offer?.trialAt &&
-    toTurkeyClock(offer.trialAt)
-      .locale(language)
-      .format('D MMMM YYYY dddd, HH:mm');
+  const trialTime = offer?.trialAt && formatTrialTime(offer.trialAt, language);
   const lines = [
     `${title}.`,
     `${clubLabel}: ${club.displayName}, ${club.city}`,
@@ -60,4 +64,17 @@ export function createGuardianOfferMail(
 
 export function createGuardianInvitationMail(club: Profile): LocalizedMail {
   return {tr: createMail('tr', club, null), en: createMail('en', club, null)};
+}
+
+export function createGuardianTrialCancellationMail(
+  trialAt: number,
+): LocalizedMail {
+  const createContent = (language: Language): MailContent => {
+    const text = TEXT[language];
+    return {
+      subject: `Verkaç: ${text.trialCancelled}`,
+      text: `${text.trialCancelled}.\n${text.trialAt}: ${formatTrialTime(trialAt, language)}`,
+    };
+  };
+  return {tr: createContent('tr'), en: createContent('en')};
 }

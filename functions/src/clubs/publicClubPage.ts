@@ -14,7 +14,7 @@ import {readRoster} from './listRoster';
 
 const HEADINGS = {
   tr: {announcements: 'Açık ilanlar', roster: 'Kadro'},
-  en: {announcements: 'Open announcements', roster: 'Roster'},
+  en: {announcements: 'Open positions', roster: 'Roster'},
 };
 
 function renderAnnouncement(

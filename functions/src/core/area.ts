@@ -40,7 +40,7 @@ export type TriggerHandler = (
   event: DocumentEvent,
 ) => Promise<void>;
 
-export type SweepTask = (context: Context) => Promise<void>;
+type SweepTask = (context: Context) => Promise<void>;
 
 /** One area's part of "Download my data" and of account erasure. */
 export interface PersonalData {

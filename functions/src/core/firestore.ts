@@ -62,16 +62,15 @@ export async function readQuery<Data>(
   return snapshot.docs.map(document => document.data());
 }
 
-/** Calls `processBatch` with every result of `query`, a bounded batch at a time. */
-export async function forEachBatch<Data>(
+/** Yields every result of `query`, a bounded batch at a time. */
+async function* iterateBatches<Data>(
   query: Query<Data>,
-  processBatch: (documents: QueryDocumentSnapshot<Data>[]) => Promise<unknown>,
-): Promise<void> {
+): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
   let batchQuery = query.limit(BATCH_SIZE);
   for (;;) {
     const {docs} = await batchQuery.get();
     if (docs.length > 0) {
-      await processBatch(docs);
+      yield docs;
     }
     if (docs.length < BATCH_SIZE) {
       return;
@@ -80,16 +79,32 @@ export async function forEachBatch<Data>(
   }
 }
 
+export async function* iterateDocuments<Data>(
+  query: Query<Data>,
+): AsyncGenerator<QueryDocumentSnapshot<Data>> {
+  for await (const documents of iterateBatches(query)) {
+    yield* documents;
+  }
+}
+
+/** Calls `processBatch` sequentially with every batch of results of `query`. */
+export async function forEachBatch<Data>(
+  query: Query<Data>,
+  processBatch: (documents: QueryDocumentSnapshot<Data>[]) => Promise<unknown>,
+): Promise<void> {
+  for await (const documents of iterateBatches(query)) {
+    await processBatch(documents);
+  }
+}
+
 /** Calls `processDocument` sequentially with every result of `query`. */
-export function forEachDocument<Data>(
+export async function forEachDocument<Data>(
   query: Query<Data>,
   processDocument: (document: QueryDocumentSnapshot<Data>) => Promise<unknown>,
 ): Promise<void> {
-  return forEachBatch(query, async documents => {
-    for (const document of documents) {
-      await processDocument(document);
-    }
-  });
+  for await (const document of iterateDocuments(query)) {
+    await processDocument(document);
+  }
 }
 
 /** Reads every result of `query`. For data exports, which must be complete. */
@@ -126,4 +141,29 @@ export async function readFanOutPage<Data>(
     items: docs.map(document => document.data()),
     nextCursor: docs[pageSize - 1]?.id ?? null,
   };
+}
+
+/**
+ * Returns `ids` without those that are the `idField` of a result of `query`.
+ * `ids` has at most 30 distinct values, which is the limit of an `in` filter.
+ * A query costs one read per result, where a lookup of every id costs one per id.
+ */
+export async function excludeResults<Data>(
+  ids: string[],
+  query: Query<Data>,
+  idField: string | FieldPath,
+): Promise<string[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  const {docs} = await query
+    .where(idField, 'in', [...new Set(ids)])
+    .limit(ids.length)
+    .get();
+  const excludedIds = new Set<unknown>(
+    docs.map(document =>
+      typeof idField === 'string' ? document.get(idField) : document.id,
+    ),
+  );
+  return ids.filter(id => !excludedIds.has(id));
 }

@@ -5,6 +5,7 @@ import type {Comment, CommentListItem} from '../../../domain/feed/types';
 import {toProfileSummary} from '../../../domain/profiles/profile';
 import {assertNoSocialHandles} from '../../../domain/publicText';
 import {Refusal} from '../../../domain/refusal';
+import {excludeBlocked, excludeBlockers} from '../blocks/exclusions';
 import type {CallerContext, Context} from '../core/context';
 import {readDocument} from '../core/firestore';
 import {readPage} from '../core/pagination';
@@ -91,13 +92,16 @@ export function deleteComment(
   });
 }
 
-/** Newest first. A hidden comment is returned to its author alone. */
+/**
+ * Newest first. A hidden comment is returned to its author alone. So is one across
+ * a block with the share's author, who can no longer see, report or delete it.
+ */
 export async function listComments(
   context: CallerContext,
   {shareId, cursor}: ParsedInput<'listComments'>,
 ): Promise<Page<CommentListItem>> {
   const {db, caller} = context;
-  const [{items: comments, nextCursor}] = await Promise.all([
+  const [{items: comments, nextCursor}, {share}] = await Promise.all([
     readPage(getComments(db).where('shareId', '==', shareId), {
       orderBy: 'createdAt',
       direction: 'desc',
@@ -105,14 +109,17 @@ export async function listComments(
     }),
     readVisibleShare(context, shareId),
   ]);
-  const profiles = await readVisibleProfiles(
-    db,
-    toViewer(caller),
-    comments.map(({authorId}) => authorId),
-  );
+  const authorIds = comments.map(({authorId}) => authorId);
+  const [profiles, unblockedIds] = await Promise.all([
+    readVisibleProfiles(db, toViewer(caller), authorIds),
+    excludeBlockers(db, share.authorId, authorIds).then(ids =>
+      excludeBlocked(db, share.authorId, ids),
+    ),
+  ]);
   const items = comments.flatMap(comment => {
     const author = profiles.get(comment.authorId);
-    return author && (!comment.hidden || comment.authorId === caller.id)
+    const isPublic = !comment.hidden && unblockedIds.includes(comment.authorId);
+    return author && (isPublic || comment.authorId === caller.id)
       ? {comment, author: toProfileSummary(author)}
       : [];
   });

@@ -5,7 +5,7 @@ import {enqueueJob, type JobDefinition} from '../core/jobs';
 import type {Mail} from './mailer';
 
 /** Mail that could not be sent within this time is dropped. */
-const MAIL_LIFETIME_MS = 2 * DAY_MS;
+export const MAIL_LIFETIME_MS = 2 * DAY_MS;
 
 export const mailJob: JobDefinition<{mail: Mail; expiresAt: number}> = {
   kind: 'sendMail',

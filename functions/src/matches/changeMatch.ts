@@ -60,10 +60,12 @@ export async function editMatch(
         }
       }
     }
-    announceMatchEvent(context, transaction, 'changed', {
-      match: after,
-      entries,
-    });
+    if (!after.isPaused) {
+      announceMatchEvent(context, transaction, 'changed', {
+        match: after,
+        entries,
+      });
+    }
     announceOpenedSlot(context, transaction, {before, after, entries});
   });
 }

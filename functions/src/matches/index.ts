@@ -9,7 +9,8 @@ import {createMatchLinkRouter} from './linkRouter';
 import {getLatestOwnMatch, listMatches, listMyMatches} from './listMatches';
 import {listNeighbourhoods} from './listNeighbourhoods';
 import {listResponders} from './listResponders';
-import {handleOrganiserBirthday} from './organiserAge';
+import {matchPauseJob} from './pauseMatch';
+import {syncMatchesAfterProfileWrite} from './profileTrigger';
 import {markPlayedMatches, sendReminders} from './sweepTasks';
 
 export const matchesArea: ServerArea<typeof matchesCommands> = {
@@ -29,8 +30,8 @@ export const matchesArea: ServerArea<typeof matchesCommands> = {
     getLatestOwnMatch,
     listNeighbourhoods,
   },
-  triggers: {profiles: handleOrganiserBirthday},
-  jobs: [alertJob],
+  triggers: {profiles: syncMatchesAfterProfileWrite},
+  jobs: [alertJob, matchPauseJob],
   sweepTasks: [sendReminders, markPlayedMatches],
   createRouter: createMatchLinkRouter,
 };

@@ -73,7 +73,7 @@ export async function approveResponse(
     if (approved === current) {
       return;
     }
-    if (match.hidden) {
+    if (match.hidden || match.isPaused) {
       throw new Refusal('matchNotAvailable');
     }
     const player = (

@@ -4,10 +4,15 @@ import {
   applyDeparture,
   type MatchAndResponse,
 } from '../../../domain/matches/responses';
-import {hasEnded, PLAYED_AFTER_MS} from '../../../domain/matches/schedule';
+import {
+  hasEnded,
+  isUpcoming,
+  PLAYED_AFTER_MS,
+} from '../../../domain/matches/schedule';
 import type {MatchEntry} from '../../../domain/matches/types';
+import {getAccountRef} from '../accounts/store';
 import type {CallerContext, Context} from '../core/context';
-import {readQuery} from '../core/firestore';
+import {readDocument, readQuery} from '../core/firestore';
 import {removeMatchMember} from '../messages/matchConversation';
 import {writeNotice} from '../notices/writeNotice';
 import {requireOwnMatch} from './access';
@@ -90,6 +95,42 @@ export async function withdrawResponse(
       playerId: context.callerId,
     });
     writeDeparture(context, transaction, departure, 'withdrawn');
+  });
+}
+
+/** Frees the slot of a player who is suspended or lacks consent, and so cannot withdraw. Idempotent. */
+export function withdrawInactivePlayer(
+  context: Context,
+  {matchId, playerId}: ResponseKey,
+): Promise<void> {
+  const {db, now} = context;
+  return db.runTransaction(async transaction => {
+    const account = await readDocument(
+      transaction,
+      getAccountRef(db, playerId),
+    );
+    if (
+      !account ||
+      !['suspended', 'pending_consent'].includes(account.accountState)
+    ) {
+      return;
+    }
+    const departure = await readDeparture(context, transaction, {
+      matchId,
+      playerId,
+    });
+    if (
+      departure.response.state === 'approved' &&
+      isUpcoming(departure.match, now)
+    ) {
+      writeDeparture(context, transaction, departure, 'withdrawn');
+      writeNotice(context, transaction, {
+        recipientId: playerId,
+        kind: 'playerRemoved',
+        actorId: null,
+        targetId: matchId,
+      });
+    }
   });
 }
 

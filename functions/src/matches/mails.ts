@@ -5,12 +5,13 @@ import type {Match} from '../../../domain/matches/types';
 import {toTurkeyClock} from '../../../domain/time';
 import type {LocalizedMail} from '../accounts/guardianMail';
 
-/** Returns the time and neighbourhood. Mail never contains the pitch address. */
+/** Returns the time and neighbourhood. Mail never contains the pitch address or a hidden match's text. */
 export function describeMatch(match: Match, language: Language): string {
   const time = toTurkeyClock(match.startsAt)
     .locale(language)
     .format('D MMMM dddd, HH:mm');
-  return `${time} · ${match.neighbourhood}, ${match.district}, ${match.city}`;
+  const neighbourhood = match.hidden ? '' : `${match.neighbourhood}, `;
+  return `${time} · ${neighbourhood}${match.district}, ${match.city}`;
 }
 
 const GUARDIAN_SUBJECTS = {
@@ -21,6 +22,14 @@ const GUARDIAN_SUBJECTS = {
   changed: {
     tr: 'Çocuğunuzun katılacağı maç değişti',
     en: "Your child's match has changed",
+  },
+  paused: {
+    tr: 'Çocuğunuzun maçı beklemeye alındı, şimdilik gitmemeli',
+    en: "Your child's match is on hold, and they should not go for now",
+  },
+  resumed: {
+    tr: 'Çocuğunuzun katılacağı maç yeniden açıldı',
+    en: "Your child's match is back on",
   },
   cancelled: {
     tr: 'Çocuğunuzun katılacağı maç iptal edildi',

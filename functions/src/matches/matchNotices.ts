@@ -8,6 +8,13 @@ import {writeNotice} from '../notices/writeNotice';
 import {enqueueAlerts} from './alerts';
 import {createGuardianMatchMail} from './mails';
 
+const NOTICE_KIND_BY_EVENT = {
+  changed: 'matchChanged',
+  cancelled: 'matchCancelled',
+  paused: 'matchPaused',
+  resumed: 'matchResumed',
+} as const;
+
 export function writeOrganiserNotice(
   context: Context,
   writer: Writer,
@@ -26,13 +33,21 @@ export function writeOrganiserNotice(
 export function announceMatchEvent(
   context: Context,
   writer: Writer,
-  event: 'changed' | 'cancelled',
+  event: keyof typeof NOTICE_KIND_BY_EVENT,
   {match, entries}: {match: Match; entries: MatchEntry[]},
 ): void {
-  const kind = event === 'changed' ? 'matchChanged' : 'matchCancelled';
+  const kind = NOTICE_KIND_BY_EVENT[event];
+  const actorId = ['changed', 'cancelled'].includes(event)
+    ? match.creatorId
+    : null;
   for (const {userId, relation} of entries) {
     if (['pending', 'approved', 'invited'].includes(relation)) {
-      writeOrganiserNotice(context, writer, match, {recipientId: userId, kind});
+      writeNotice(context, writer, {
+        recipientId: userId,
+        kind,
+        actorId,
+        targetId: match.id,
+      });
     }
     if (relation === 'approved') {
       enqueueGuardianMail(
@@ -55,7 +70,7 @@ export function announceOpenedSlot(
     entries,
   }: {before: Match; after: Match; entries: MatchEntry[]},
 ): void {
-  if (!isUpcoming(after, context.now)) {
+  if (after.isPaused || !isUpcoming(after, context.now)) {
     return;
   }
   const isReopened = before.state === 'full' && after.state === 'open';

@@ -4,7 +4,8 @@ import {
   SCHEDULED_STATES,
 } from '../../../domain/matches/schedule';
 import type {Context} from '../core/context';
-import {forEachDocument, readDocument, readDocuments} from '../core/firestore';
+import {readDocument, readDocuments} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import {writeNotice} from '../notices/writeNotice';
 import {getProfileRef} from '../profiles/store';
 import {writeOrganiserNotice} from './matchNotices';
@@ -15,6 +16,7 @@ import {
   readApprovedPlayerIds,
 } from './store';
 
+/** Cancels a paused match instead, because its players were told not to attend. */
 export function markMatchPlayed(
   context: Context,
   matchId: string,
@@ -23,6 +25,13 @@ export function markMatchPlayed(
   return db.runTransaction(async transaction => {
     const match = await readDocument(transaction, getMatchRef(db, matchId));
     if (!match || !SCHEDULED_STATES.includes(match.state)) {
+      return;
+    }
+    if (match.isPaused) {
+      transaction.update(getMatchRef(db, matchId), {
+        state: 'cancelled',
+        remindAt: null,
+      });
       return;
     }
     const ids = [
@@ -63,7 +72,8 @@ export function markMatchPlayed(
 }
 
 export function markPlayedMatches(context: Context): Promise<void> {
-  return forEachDocument(
+  return sweepDocuments(
+    context,
     getMatches(context.db)
       .where('state', 'in', SCHEDULED_STATES)
       .where('startsAt', '<=', context.now - PLAYED_AFTER_MS),
@@ -73,23 +83,27 @@ export function markPlayedMatches(context: Context): Promise<void> {
 
 export function sendReminders(context: Context): Promise<void> {
   const {db, now} = context;
-  return forEachDocument(getMatches(db).where('remindAt', '<=', now), ({ref}) =>
-    db.runTransaction(async transaction => {
-      const match = await readDocument(transaction, ref);
-      if (!match?.remindAt || match.remindAt > now) {
-        return;
-      }
-      const isDue = isUpcoming(match, now) && !match.hidden;
-      const playerIds = isDue
-        ? await readApprovedPlayerIds(db, transaction, match.id)
-        : [];
-      transaction.update(ref, {remindAt: null});
-      for (const recipientId of playerIds) {
-        writeOrganiserNotice(context, transaction, match, {
-          recipientId,
-          kind: 'matchReminder',
-        });
-      }
-    }),
+  return sweepDocuments(
+    context,
+    getMatches(db).where('remindAt', '<=', now),
+    ({ref}) =>
+      db.runTransaction(async transaction => {
+        const match = await readDocument(transaction, ref);
+        if (!match?.remindAt || match.remindAt > now) {
+          return;
+        }
+        const isDue =
+          isUpcoming(match, now) && !match.hidden && !match.isPaused;
+        const playerIds = isDue
+          ? await readApprovedPlayerIds(db, transaction, match.id)
+          : [];
+        transaction.update(ref, {remindAt: null});
+        for (const recipientId of playerIds) {
+          writeOrganiserNotice(context, transaction, match, {
+            recipientId,
+            kind: 'matchReminder',
+          });
+        }
+      }),
   );
 }

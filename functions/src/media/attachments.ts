@@ -62,6 +62,27 @@ export function releaseUpload(
   }
 }
 
+/** Attaches `nextUrl` as the caller's photo or logo and releases `previousUrl`. It must follow the last read of `transaction`. */
+export async function replaceProfilePhoto(
+  context: TokenContext,
+  transaction: Transaction,
+  previousUrl: string | null,
+  nextUrl: string | null,
+): Promise<void> {
+  if (nextUrl === previousUrl) {
+    return;
+  }
+  if (nextUrl !== null) {
+    const upload = await readAttachableUpload(context, transaction, {
+      url: nextUrl,
+      kind: 'photo',
+      usage: {type: 'profilePhoto'},
+    });
+    attachUpload(context, transaction, upload);
+  }
+  releaseUpload(context, transaction, previousUrl);
+}
+
 /** Returns the absolute form of a stored `url`. It opens only what a visitor may see. */
 export function toPublicMediaUrl(
   {publicUrl}: ServerConfig,

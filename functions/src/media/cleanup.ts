@@ -1,6 +1,6 @@
 import {toMediaUrl} from '../../../domain/media/urls';
 import type {Context} from '../core/context';
-import {forEachDocument} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import {isMediaUnderReview} from '../moderation/evidence';
 import {getUploads} from './store';
 
@@ -17,7 +17,8 @@ export async function deleteUpload(
 }
 
 export function deleteUnusedUploads(context: Context): Promise<void> {
-  return forEachDocument(
+  return sweepDocuments(
+    context,
     getUploads(context.db).where('deleteAt', '<=', context.now),
     ({id}) => deleteUpload(context, id),
   );

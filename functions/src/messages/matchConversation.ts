@@ -38,12 +38,13 @@ export function addMatchMember(
 }
 
 export function removeMatchMember(
-  {db}: Context,
+  {db, now}: Context,
   transaction: Transaction,
   matchId: string,
   userId: string,
 ): void {
   transaction.update(getConversationRef(db, matchId), {
     memberIds: FieldValue.arrayRemove(userId),
+    [`participants.${userId}.leftAt`]: now,
   });
 }

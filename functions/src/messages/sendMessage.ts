@@ -1,4 +1,3 @@
-import type {Transaction} from 'firebase-admin/firestore';
 import {requireActiveAccount} from '../../../domain/accounts/access';
 import type {ParsedInput} from '../../../domain/commands';
 import {addsContactDetails} from '../../../domain/contactDetails';
@@ -14,16 +13,17 @@ import {Refusal} from '../../../domain/refusal';
 import {getAccountRef} from '../accounts/store';
 import {getBlockRef} from '../blocks/store';
 import type {TokenContext} from '../core/context';
-import {readDocuments, readQuery, type Reader} from '../core/firestore';
+import {readDocuments, type Reader} from '../core/firestore';
 import {getRateCounterRef, incrementRateCounter} from '../core/rateLimits';
 import {writeAutomaticReport} from '../moderation/automaticReport';
 import {writeNotice} from '../notices/writeNotice';
 import {listChatAccessRefs, readChatAccess} from './chatAccess';
 import {prefetchDocuments} from './prefetchDocuments';
-import {getConversationRef, getMessageRef, getMessages} from './store';
+import {readLatestMessages} from './readMessages';
+import {getConversationRef, getMessageRef} from './store';
 
 /** Returns those of `userIds` who have not blocked the caller. */
-async function excludeBlockers(
+async function selectNoticeRecipients(
   {db, callerId}: TokenContext,
   reader: Reader,
   userIds: string[],
@@ -33,18 +33,6 @@ async function excludeBlockers(
     userIds.map(id => getBlockRef(db, id, callerId)),
   );
   return userIds.filter((_id, index) => !blocks[index]);
-}
-
-/** Returns the context for a report, oldest first. */
-async function readLatestMessages(
-  {db}: TokenContext,
-  transaction: Transaction,
-  conversationId: string,
-): Promise<Message[]> {
-  const query = getMessages(db, conversationId)
-    .orderBy('createdAt', 'desc')
-    .limit(PRECEDING_MESSAGE_COUNT);
-  return (await readQuery(query, transaction)).reverse();
 }
 
 /** Between adults, a message usually costs one read round trip and three writes. */
@@ -89,11 +77,15 @@ export function sendMessage(
     }
     const nextCounter = incrementRateCounter(counter, rateKey, now);
     const dueIds = listMembersDueNotice(current, callerId, now);
-    const recipientIds = await excludeBlockers(context, reader, dueIds);
+    const recipientIds = await selectNoticeRecipients(context, reader, dueIds);
     const flagged =
       isMixedAge && addsContactDetails(current.lastMessage?.text ?? '', text);
     const precedingMessages = flagged
-      ? await readLatestMessages(context, transaction, conversationId)
+      ? await readLatestMessages(db, transaction, {
+          conversationId,
+          maxCreatedAt: current.lastMessage?.createdAt ?? now,
+          maxCount: PRECEDING_MESSAGE_COUNT,
+        })
       : [];
 
     const withAdults = updateParticipants(current, adultIds, {

@@ -2,12 +2,8 @@ import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {redactReport} from '../../../domain/moderation/reports';
 import {getAccountRef} from '../accounts/store';
 import type {Context} from '../core/context';
-import {
-  forEachDocument,
-  readDocument,
-  readDocuments,
-  readFanOutPage,
-} from '../core/firestore';
+import {readDocument, readDocuments, readFanOutPage} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import type {JobDefinition} from '../core/jobs';
 import {getReportCases, getReports} from './store';
 
@@ -66,8 +62,11 @@ export const settleReportsJob: JobDefinition<{caseId: string}> = {
   },
 };
 
-export function redactExpiredCopies({db, now}: Context): Promise<void> {
-  return forEachDocument(getReports(db).where('redactAt', '<=', now), ({id}) =>
-    finalizeReport(db, id),
+export function redactExpiredCopies(context: Context): Promise<void> {
+  const {db, now} = context;
+  return sweepDocuments(
+    context,
+    getReports(db).where('redactAt', '<=', now),
+    ({id}) => finalizeReport(db, id),
   );
 }

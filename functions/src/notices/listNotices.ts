@@ -1,5 +1,6 @@
 import type {Page} from '../../../domain/command';
 import type {ParsedInput} from '../../../domain/commands';
+import {getLocationName} from '../../../domain/matches/lifecycle';
 import type {NoticeItem} from '../../../domain/notices/types';
 import {toProfileSummary} from '../../../domain/profiles/profile';
 import type {CallerContext} from '../core/context';
@@ -15,7 +16,7 @@ function toNoticeItem({notice, actor, match}: ResolvedNotice): NoticeItem {
     actor: actor && toProfileSummary(actor),
     match: match && {
       startsAt: match.startsAt,
-      neighbourhood: match.neighbourhood,
+      neighbourhood: getLocationName(match),
     },
   };
 }

@@ -6,7 +6,8 @@ import {
 } from '../../../domain/notices/types';
 import {getAccountRef} from '../accounts/store';
 import type {Context} from '../core/context';
-import {forEachBatch, readDocuments, readQuery} from '../core/firestore';
+import {readDocuments, readQuery} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import type {Mail} from '../mail/mailer';
 import {enqueueMail} from '../mail/mailQueue';
 import {getSettingsRef} from '../settings/store';
@@ -18,9 +19,13 @@ function isObsolete({notice, match}: ResolvedNotice, now: number): boolean {
   if (!match) {
     return false;
   }
-  return match.state === 'cancelled'
-    ? notice.kind !== 'matchCancelled'
-    : match.startsAt <= now;
+  if (match.state === 'cancelled') {
+    return notice.kind !== 'matchCancelled';
+  }
+  if (match.isPaused) {
+    return notice.kind !== 'matchPaused';
+  }
+  return notice.kind === 'matchPaused' || match.startsAt <= now;
 }
 
 /** Returns null if the recipient is inactive, or none of `notices` is left to send. */
@@ -84,13 +89,14 @@ async function mailDueNotices(
 /** Sends each recipient one mail for their urgent notices that are still unread at `mailAt`. */
 export function mailUrgentNotices(context: Context): Promise<void> {
   const {db, now} = context;
-  return forEachBatch(
+  const processedIds = new Set<string>();
+  return sweepDocuments(
+    context,
     getNotices(db).where('mailAt', '<=', now),
-    async documents => {
-      const recipientIds = new Set(
-        documents.map(document => document.data().recipientId),
-      );
-      for (const recipientId of recipientIds) {
+    async document => {
+      const {recipientId} = document.data();
+      if (!processedIds.has(recipientId)) {
+        processedIds.add(recipientId);
         await db.runTransaction(transaction =>
           mailDueNotices(context, transaction, recipientId),
         );

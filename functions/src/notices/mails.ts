@@ -29,6 +29,11 @@ const HEADLINES: Record<UrgentNoticeKind, Record<Language, string>> = {
   },
   matchChanged: {tr: 'Maçın bilgileri değişti', en: 'Your match has changed'},
   matchCancelled: {tr: 'Maçın iptal edildi', en: 'Your match was cancelled'},
+  matchPaused: {
+    tr: 'Maçın beklemeye alındı, şimdilik gitme',
+    en: "Your match is on hold, so don't go for now",
+  },
+  matchResumed: {tr: 'Maçın yeniden açıldı', en: 'Your match is back on'},
   matchInvitation: {
     tr: 'Bir maça davet edildin',
     en: "You're invited to a match",
@@ -40,6 +45,10 @@ const HEADLINES: Record<UrgentNoticeKind, Record<Language, string>> = {
   applicationOffered: {
     tr: 'Bir kulüpten teklif aldın',
     en: 'A club has made you an offer',
+  },
+  trialCancelled: {
+    tr: 'Davet edildiğin bir deneme iptal oldu',
+    en: 'A trial you were invited to is off',
   },
   rosterInvitation: {
     tr: 'Bir kulüp seni kadrosuna davet etti',

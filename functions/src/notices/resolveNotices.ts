@@ -21,6 +21,7 @@ export interface ResolvedNotice {
 /** These end something that the recipient relies on, so they are shown even without their actor. */
 export const TERMINATION_KINDS: NoticeKind[] = [
   'matchCancelled',
+  'matchPaused',
   'playerRemoved',
   'playerWithdrew',
   'responseDeclined',
@@ -38,7 +39,9 @@ function isMatchNotice({kind}: Notice): boolean {
 function canNameInaccessibleMatch({kind}: Notice, match: Match): boolean {
   return (
     TERMINATION_KINDS.includes(kind) &&
-    (match.state === 'cancelled' || !match.isCreatorMinor)
+    (match.state === 'cancelled' ||
+      (match.isPaused && kind === 'matchPaused') ||
+      !match.isCreatorMinor)
   );
 }
 
@@ -53,9 +56,7 @@ async function readTargetMatches(
     db,
     [...matchIds].map(id => getMatchRef(db, id)),
   );
-  return matches
-    .filter(match => match !== undefined)
-    .filter(({hidden}) => !hidden);
+  return matches.filter(match => match !== undefined);
 }
 
 /**
@@ -83,7 +84,7 @@ export async function resolveNotices(
     const match =
       isMatchNotice(notice) && matches.find(({id}) => id === notice.targetId);
     return match &&
-      (organisers.has(match.creatorId) ||
+      ((!match.hidden && organisers.has(match.creatorId)) ||
         canNameInaccessibleMatch(notice, match))
       ? match
       : null;

@@ -1,3 +1,4 @@
+import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 import {
   NOTICE_KINDS,
   URGENT_MAIL_DELAY_MS,
@@ -13,6 +14,13 @@ export type NewNotice = Pick<
   'recipientId' | 'kind' | 'actorId' | 'targetId'
 >;
 
+export function getNoticeRef(
+  db: Firestore,
+  {recipientId, kind, actorId, targetId}: NewNotice,
+): DocumentReference<Notice> {
+  return getNotices(db).doc(deriveId(recipientId, kind, actorId, targetId));
+}
+
 /**
  * Writes a notice with its cause. It replaces an earlier notice with the same
  * four fields. It reads nothing, so it can follow a transaction's other writes.
@@ -25,9 +33,9 @@ export function writeNotice(
   if (recipientId === actorId) {
     return;
   }
-  const id = deriveId(recipientId, kind, actorId, targetId);
-  writer.set(getNotices(db).doc(id), {
-    id,
+  const reference = getNoticeRef(db, {recipientId, kind, actorId, targetId});
+  writer.set(reference, {
+    id: reference.id,
     recipientId,
     kind,
     actorId,

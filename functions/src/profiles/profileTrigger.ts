@@ -2,8 +2,10 @@ import {MAX_NAME_LENGTH} from '../../../domain/limits';
 import {MAX_BIO_LENGTH} from '../../../domain/profiles/details';
 import type {Profile} from '../../../domain/profiles/types';
 import {sanitizeLine, sanitizeText} from '../../../domain/text';
+import {isProfileAvailable} from '../../../domain/visibility';
 import type {DocumentEvent} from '../core/area';
 import type {Context} from '../core/context';
+import {hasChangedFields} from '../core/documentEvents';
 import {readDocument} from '../core/firestore';
 import {maskPublicText} from './maskText';
 import {createSearchCard} from './search';
@@ -36,9 +38,10 @@ function sanitiseText(profile: Profile): Pick<Profile, 'displayName' | 'bio'> {
 /** Masks contact details that a player wrote directly, and updates the search card. */
 export async function handleProfileWrite(
   {db}: Context,
-  {documentId: userId, before, after}: DocumentEvent,
+  event: DocumentEvent,
 ): Promise<void> {
-  if (WATCHED_FIELDS.every(field => before?.[field] === after?.[field])) {
+  const {documentId: userId} = event;
+  if (!hasChangedFields(event, WATCHED_FIELDS)) {
     return;
   }
   const profileRef = getProfileRef(db, userId);
@@ -54,7 +57,7 @@ export async function handleProfileWrite(
     if (displayName !== profile.displayName || bio !== profile.bio) {
       transaction.update(profileRef, {displayName, bio});
     }
-    if (profile.accountState === 'active' && !profile.hidden) {
+    if (isProfileAvailable(profile)) {
       transaction.set(cardRef, createSearchCard({...profile, displayName}));
     } else {
       transaction.delete(cardRef);

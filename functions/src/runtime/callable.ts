@@ -19,7 +19,7 @@ const MAX_NESTING_DEPTH = 10;
 /** The app calls `api` at its own URL, behind Google's front end alone. */
 const TRUSTED_PROXY_COUNT = 1;
 
-export async function handleCallable(
+async function handleCallable(
   dependencies: ServerDependencies,
   {auth, data, rawRequest}: CallableRequest<unknown>,
 ): Promise<unknown> {

@@ -1,4 +1,3 @@
-import {isDeepStrictEqual} from 'node:util';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {ageOn, getBirthdayTimestamp} from '../../../domain/age';
 import type {RosterLink} from '../../../domain/clubs/types';
@@ -6,12 +5,15 @@ import {getAttributeScores} from '../../../domain/endorsements/playStyle';
 import type {Follow, Profile} from '../../../domain/profiles/types';
 import {toPairId} from '../../../domain/schemas';
 import {ALL_CLUBS, getCardKeys} from '../../../domain/scouting/filterKeys';
+import {isProfileAvailable} from '../../../domain/visibility';
 import {getAccountRef} from '../accounts/store';
 import {readCurrentClubIds} from '../clubs/rosterQueries';
 import {getClubRef} from '../clubs/store';
 import type {DocumentEvent} from '../core/area';
 import type {Context} from '../core/context';
+import {hasChangedFields} from '../core/documentEvents';
 import {forEachDocument, readDocument, readDocuments} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import {getFollowRef, getProfileRef} from '../profiles/store';
 import {getScoutingCards, type ScoutingCard} from './store';
 
@@ -65,11 +67,12 @@ function syncCard(
       : await readCurrentClubIds(db, playerId, transaction);
     const age = ageOn(account.birthDate, new Date(now));
     const scores = getAttributeScores(player.playStyle);
-    const isListed = player.accountState === 'active' && !player.hidden;
     transaction.set(cardRef, {
       playerId,
       audience,
-      filterKeys: isListed ? getCardKeys(audience, player, age) : [],
+      filterKeys: isProfileAvailable(player)
+        ? getCardKeys(audience, player, age)
+        : [],
       points: Object.fromEntries(
         scores.map(({attribute, points}) => [attribute, points]),
       ),
@@ -83,13 +86,10 @@ function syncCard(
 
 export async function syncCardsAfterProfileWrite(
   context: Context,
-  {documentId: playerId, before, after}: DocumentEvent,
+  event: DocumentEvent,
 ): Promise<void> {
-  if (
-    WATCHED_FIELDS.every(field =>
-      isDeepStrictEqual(before?.[field], after?.[field]),
-    )
-  ) {
+  const {documentId: playerId, before} = event;
+  if (!hasChangedFields(event, WATCHED_FIELDS)) {
     return;
   }
   if (before?.isMinor) {
@@ -122,7 +122,8 @@ export function syncCardAfterRosterWrite(
 }
 
 export function syncCardsAfterBirthdays(context: Context): Promise<void> {
-  return forEachDocument(
+  return sweepDocuments(
+    context,
     getScoutingCards(context.db).where('nextBirthdayAt', '<=', context.now),
     card => syncCard(context, card.data()),
   );

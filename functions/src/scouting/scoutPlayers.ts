@@ -1,3 +1,4 @@
+import {FieldPath, type Firestore} from 'firebase-admin/firestore';
 import {toViewer} from '../../../domain/accounts/access';
 import type {Page} from '../../../domain/command';
 import type {ParsedInput} from '../../../domain/commands';
@@ -6,12 +7,23 @@ import type {Profile} from '../../../domain/profiles/types';
 import {ALL_CLUBS, getQueryKeys} from '../../../domain/scouting/filterKeys';
 import type {ScoutedPlayer} from '../../../domain/scouting/types';
 import {canViewProfile} from '../../../domain/visibility';
+import {excludeBlocked, excludeBlockers} from '../blocks/exclusions';
 import type {CallerContext} from '../core/context';
 import {readEncryptedPage} from '../core/encryptedPagination';
-import {readDocuments} from '../core/firestore';
+import {excludeResults, readDocuments} from '../core/firestore';
 import {getFollowRef, getProfileRef} from '../profiles/store';
-import {excludeBlocked, excludeBlockers, excludeOptedOut} from './exclusions';
 import {getScoutingCards, type ScoutingCard} from './store';
+
+function excludeOptedOut(
+  db: Firestore,
+  playerIds: string[],
+): Promise<string[]> {
+  return excludeResults(
+    playerIds,
+    db.collection('settings').where('shownInScouting', '==', false),
+    FieldPath.documentId(),
+  );
+}
 
 /** Costs one read per id and one more, where `readVisibleProfiles` costs three per id. */
 async function readViewableProfiles(

@@ -1,7 +1,9 @@
 import {DAY_MS} from '../../../domain/time';
 import {getAccountRef, getAccounts} from '../accounts/store';
+import {deleteAuthUser} from '../accounts/tokens';
 import type {Context, TokenContext} from '../core/context';
-import {forEachDocument, readDocument} from '../core/firestore';
+import {readDocument} from '../core/firestore';
+import {sweepDocuments} from '../core/isolation';
 import {startErasure} from './erasure';
 import type {ErasureCause} from './store';
 
@@ -22,7 +24,7 @@ export async function deleteUser(
     return account !== undefined;
   });
   if (!hasAccount) {
-    await auth.deleteUsers([userId]);
+    await deleteAuthUser(auth, userId);
   }
 }
 
@@ -33,7 +35,8 @@ export function deleteAccount(context: TokenContext): Promise<void> {
 /** Erases the accounts that no guardian has ever consented to. A withdrawal keeps `consentAt`. */
 export function deleteUnconsentedAccounts(context: Context): Promise<void> {
   const {db, now} = context;
-  return forEachDocument(
+  return sweepDocuments(
+    context,
     getAccounts(db)
       .where('consentRequest.status', 'in', ['sent', 'refused'])
       .where('consentAt', '==', null)

@@ -3,6 +3,7 @@ import * as logger from 'firebase-functions/logger';
 import type {Account} from '../../../domain/accounts/types';
 import {DAY_MS, HOUR_MS} from '../../../domain/time';
 import {getAccountRef, updateAccount} from '../accounts/store';
+import {deleteAuthUser} from '../accounts/tokens';
 import type {Context} from '../core/context';
 import {enqueueJob, type JobDefinition} from '../core/jobs';
 import {PERSONAL_DATA_AREAS} from './personalDataAreas';
@@ -50,7 +51,7 @@ export const erasureJob: JobDefinition<ErasurePayload> = {
     const areaNames = Object.keys(PERSONAL_DATA_AREAS);
     if (cursor === null) {
       // Deleting the Auth user first ends every refresh token and frees the address.
-      await context.auth.deleteUsers([payload.userId]);
+      await deleteAuthUser(context.auth, payload.userId);
     } else {
       await PERSONAL_DATA_AREAS[cursor]?.eraseData(context, payload.userId);
     }

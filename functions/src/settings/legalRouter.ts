@@ -1,3 +1,4 @@
+import 'dayjs/locale/tr';
 import {Router} from 'express';
 import type {Language} from '../../../domain/language';
 import {LEGAL_DOCUMENTS} from '../../../domain/legal/documents';
@@ -6,6 +7,7 @@ import {
   type LegalDocumentName,
   type LegalSection,
 } from '../../../domain/legal/types';
+import {toTimestamp, toTurkeyClock} from '../../../domain/time';
 import type {ServerConfig} from '../core/config';
 import type {ServerDependencies} from '../core/context';
 import {html, type Html} from '../web/html';
@@ -47,12 +49,14 @@ function renderDocument(
   name: LegalDocumentName,
   language: Language,
 ): Html {
-  const {version} = LEGAL_DOCUMENTS[name];
+  const versionDate = toTurkeyClock(toTimestamp(LEGAL_DOCUMENTS[name].version))
+    .locale(language)
+    .format('D MMMM YYYY');
   const {title, summary, sections, operatorHeading} =
     LEGAL_DOCUMENTS[name][language];
   return html`<h1>${title}</h1>
     <p class="muted">
-      ${VERSION_LABEL[language]}: ${version} ·
+      ${VERSION_LABEL[language]}: ${versionDate} ·
       <a href="?lang=tr" lang="tr">Türkçe</a> ·
       <a href="?lang=en" lang="en">English</a>
     </p>

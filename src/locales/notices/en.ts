@@ -62,6 +62,9 @@ export default {
     slotOpened: 'A place has opened in a match you answered.',
     matchChanged: '{{name}} changed the match details.',
     matchCancelled: 'Your match was cancelled.',
+    matchPaused:
+      "Your match is on hold. Don't go unless we tell you that it is back on.",
+    matchResumed: 'Your match is back on. Check its time and place.',
     matchInvitation: '{{name}} invited you to a match.',
     matchReminder: 'Your match is soon. Still coming?',
     matchPlayed: 'How was the match? Endorse your teammates.',
@@ -73,6 +76,7 @@ export default {
     applicationShortlisted: '{{name}} shortlisted you.',
     applicationOffered: '{{name}} made you an offer.',
     applicationRejected: "One of your applications wasn't successful.",
+    trialCancelled: "A trial you were invited to is off. Don't go.",
     offerAccepted: '{{name}} accepted your offer.',
     offerDeclined: '{{name}} declined your offer.',
     rosterInvitation: '{{name}} invited you to its roster.',

@@ -16,7 +16,7 @@ export default {
   permission: {
     title: 'Telefon bildirimleri kapalı',
     message:
-      'Açarsan uygulama çalışırken yenilikleri anında görürsün. Sayaçlar her durumda güncellenir.',
+      'Açarsan, uygulama açıkken gelişmeleri anında görürsün. Uygulamadaki sayaçlar her durumda güncellenir.',
     dismiss: 'Şimdi değil',
     enable: 'Bildirimleri aç',
     openSettings: 'Telefon ayarlarını aç',
@@ -63,6 +63,9 @@ export default {
     slotOpened: 'Yedek olduğun maçta yer açıldı.',
     matchChanged: '{{name}} maçın bilgilerini değiştirdi.',
     matchCancelled: 'Maçın iptal edildi.',
+    matchPaused:
+      'Maçın beklemeye alındı. Yeniden açıldığını bildirmezsek gitme.',
+    matchResumed: 'Maçın yeniden açıldı. Saatini ve yerini kontrol et.',
     matchInvitation: '{{name}} seni maça davet etti.',
     matchReminder: 'Maçın yaklaşıyor. Geliyor musun?',
     matchPlayed: 'Maç nasıldı? Takım arkadaşlarına puan ver.',
@@ -74,6 +77,7 @@ export default {
     applicationShortlisted: '{{name}} seni kısa listeye aldı.',
     applicationOffered: '{{name}} sana teklif yaptı.',
     applicationRejected: 'Bir başvurun olumsuz sonuçlandı.',
+    trialCancelled: 'Davet edildiğin bir deneme iptal oldu. Denemeye gitme.',
     offerAccepted: '{{name}} teklifini kabul etti.',
     offerDeclined: '{{name}} teklifini geri çevirdi.',
     rosterInvitation: '{{name}} seni kadrosuna davet etti.',

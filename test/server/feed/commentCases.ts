@@ -38,6 +38,19 @@ export function describeComments(server) {
     assert.deepEqual(await listTexts(author, shareId), ['Second', 'First']);
   });
 
+  for (const blockerRole of ['commentAuthor', 'shareAuthor']) {
+    it(`hides a comment from others once the ${blockerRole} blocks, since the share's author can no longer delete it`, async () => {
+      const [blocker, blocked] = await server.createUsers(2);
+      const {shareId} = await (blockerRole === 'shareAuthor'
+        ? createCommentedShare(blocker, blocked)
+        : createCommentedShare(blocked, blocker));
+
+      await blocker.call('blockUser', {userId: blocked.id});
+
+      assert.deepEqual(await listTexts(stranger, shareId), []);
+    });
+  }
+
   it("notifies the share's author of a comment", async () => {
     const user = await server.createUser();
 

@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
+import {runTriggers} from '../../../functions/src/runtime/triggers';
+import {applyGuardianAction} from '../../../functions/src/settings/guardianActions';
+import {createModerator} from '../../support/clubs';
 import {
   createMatchInput,
   PITCH_ADDRESS,
   playMatch,
   postMatch,
 } from '../../support/matches';
+import {sendText, suspendAccount} from '../../support/messages';
+import {decideCase, openCase} from '../../support/moderation';
+import {findInboxItem} from '../../support/notices';
 import {createTestServer} from '../../support/testServer';
 
 async function setUpMatch(testContext, playerOptions = {}) {
@@ -64,6 +70,21 @@ describe('createMatch', () => {
     });
 
     assert.deepEqual(await readMatch(), expected);
+  });
+});
+
+describe('the triggers', () => {
+  it('ignore the deletion of a document that did not exist', async testContext => {
+    const server = createTestServer(testContext);
+    const event = {
+      documentId: 'first_second',
+      before: undefined,
+      after: undefined,
+    };
+
+    await assert.doesNotReject(
+      runTriggers(server.createContext(), 'follows', event),
+    );
   });
 });
 
@@ -240,5 +261,213 @@ describe("a match link's page", () => {
 
     assert.match(page, /href="verkac:\/\/m\/ID"/);
     assert.equal(page, await readPage('unknownMatch'));
+  });
+});
+
+describe('a match that its players can no longer open', () => {
+  async function setUpMinorsMatch(testContext) {
+    const server = createTestServer(testContext);
+    const organiser = await server.createUser({age: 16});
+    const player = await server.createUser({age: 16});
+    const teammate = await server.createUser({age: 16});
+    const match = await postMatch(server, organiser, {
+      approved: [player, teammate],
+    });
+    const listGuardianMails = pattern =>
+      server
+        .getMailsTo(`veli.${player.email}`)
+        .filter(({subject}) => pattern.test(subject));
+    return {server, organiser, player, match, listGuardianMails};
+  }
+
+  /** Reports the match or its organiser's profile, and applies each of `actions`. */
+  async function applyDecisions(
+    {server, organiser, player, match},
+    targetType,
+    ...actions
+  ) {
+    const moderator = await createModerator(server);
+    const targetId = targetType === 'match' ? match.matchId : organiser.id;
+    const caseId = await openCase(server, player, {targetType, targetId});
+    for (const action of actions) {
+      await decideCase(moderator, caseId, action);
+      await server.runBackgroundWork();
+    }
+  }
+
+  async function withdrawOrganiserConsent({server, organiser}) {
+    await server.runBackgroundWork();
+    const texts = server
+      .getMailsTo(`veli.${organiser.email}`)
+      .map(({text}) => text);
+    const [, token] = /manage\/(\w+)/.exec(texts.join('\n'));
+    await applyGuardianAction(server.createContext(), token, 'withdraw');
+    await server.runBackgroundWork();
+  }
+
+  for (const [cause, applyCause] of Object.entries({
+    'it is hidden': scenario => applyDecisions(scenario, 'match', 'hide'),
+    'its organiser is hidden': scenario =>
+      applyDecisions(scenario, 'profile', 'hide'),
+    'its organiser is suspended': scenario =>
+      applyDecisions(scenario, 'profile', 'suspend'),
+    'its organiser loses consent': withdrawOrganiserConsent,
+  })) {
+    it(`warns an approved player and their guardian when ${cause}`, async testContext => {
+      const scenario = await setUpMinorsMatch(testContext);
+
+      await applyCause(scenario);
+
+      const {actor, match} = await findInboxItem(
+        scenario.player,
+        'matchPaused',
+      );
+      assert.deepEqual(
+        [actor, match.startsAt],
+        [null, scenario.match.startsAt],
+      );
+      assert.equal(scenario.listGuardianMails(/on hold/).length, 1);
+    });
+  }
+
+  it('mails a guardian once for an event that is delivered twice', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+    const {server, organiser} = scenario;
+    await applyDecisions(scenario, 'profile', 'suspend');
+
+    await runTriggers(server.createContext(), 'profiles', {
+      documentId: organiser.id,
+      before: undefined,
+      after: await server.readData(`profiles/${organiser.id}`),
+    });
+    await server.runBackgroundWork();
+
+    assert.equal(scenario.listGuardianMails(/on hold/).length, 1);
+  });
+
+  it('resumes when it is restored', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+
+    await applyDecisions(scenario, 'match', 'hide', 'restore');
+
+    assert.ok(await findInboxItem(scenario.player, 'matchResumed'));
+    assert.equal(scenario.listGuardianMails(/back on/).length, 1);
+  });
+
+  it('stays paused while one of two causes remains', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+
+    await applyDecisions(scenario, 'match', 'hide', 'suspend', 'restore');
+
+    const {isPaused} = await scenario.server.readData(
+      `matches/${scenario.match.matchId}`,
+    );
+    assert.equal(isPaused, true);
+  });
+
+  it('has a read-only chat', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+
+    await applyDecisions(scenario, 'profile', 'suspend');
+
+    await assert.rejects(sendText(scenario.player, scenario.match.matchId), {
+      code: 'chatClosed',
+    });
+  });
+
+  it('ends as cancelled instead of played', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+    const {server, match} = scenario;
+    await applyDecisions(scenario, 'profile', 'suspend');
+
+    server.setTime(match.startsAt + 3 * HOUR_MS);
+    await server.runSweep();
+
+    assert.equal(
+      (await server.readData(`matches/${match.matchId}`)).state,
+      'cancelled',
+    );
+  });
+
+  it('is named by its district when it is cancelled while hidden', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+    const {matchId, startsAt, district} = scenario.match;
+    await applyDecisions(scenario, 'match', 'hide');
+
+    await scenario.organiser.call('cancelMatch', {matchId});
+
+    assert.deepEqual(
+      (await findInboxItem(scenario.player, 'matchCancelled')).match,
+      {startsAt, neighbourhood: district},
+    );
+  });
+
+  it('mails no text that is edited while it is hidden', async testContext => {
+    const scenario = await setUpMinorsMatch(testContext);
+    const {server, organiser, match} = scenario;
+    await applyDecisions(scenario, 'match', 'hide');
+
+    await organiser.call('editMatch', {...match, neighbourhood: 'Insult'});
+    await organiser.call('cancelMatch', {matchId: match.matchId});
+    await server.runBackgroundWork();
+
+    assert.deepEqual(
+      server.mails.filter(({text}) => text.includes('Insult')),
+      [],
+    );
+  });
+});
+
+describe('the suspension of an approved player', () => {
+  it('frees their slot and tells the organiser', async testContext => {
+    const {server, organiser, player, readMatch} =
+      await setUpMatch(testContext);
+
+    await suspendAccount(server, player);
+    await server.runBackgroundWork();
+
+    assert.equal((await readMatch()).approvedCount, 0);
+    assert.ok(await findInboxItem(organiser, 'playerWithdrew'));
+  });
+});
+
+describe('the sweep', () => {
+  it('processes the documents after one that fails', async testContext => {
+    const {server, readMatch, runSweepAt} = await setUpMatch(testContext);
+    await server.db.doc('matches/damaged').set({state: 'open', startsAt: 0});
+
+    await assert.rejects(runSweepAt(3 * HOUR_MS));
+
+    assert.equal((await readMatch()).state, 'played');
+  });
+
+  it('leaves a task whose store times out, and runs the later tasks', async testContext => {
+    const {server, player, runSweepAt} = await setUpMatch(testContext);
+    for (const id of ['first', 'second']) {
+      await server.db.doc(`uploads/${id}`).set({deleteAt: 0});
+    }
+    const deleteBlob = testContext.mock.method(
+      server.dependencies.media.blobStore,
+      'deleteBlob',
+      async () => {
+        server.advanceTime(MINUTE_MS);
+        throw new Error('timeout');
+      },
+    );
+
+    await assert.rejects(runSweepAt(-HOUR_MS));
+
+    assert.equal(deleteBlob.mock.callCount(), 1);
+    assert.equal(server.getMailsTo(player.email).length, 1);
+  });
+
+  it('drops a guardian mail that could not be sent for two days', async testContext => {
+    const {server, player, runSweepAt} = await setUpMatch(testContext, {
+      age: 16,
+    });
+
+    await runSweepAt(2 * DAY_MS);
+
+    assert.deepEqual(server.getMailsTo(`veli.${player.email}`), []);
   });
 });

@@ -4,13 +4,14 @@ import {generateId, LocalServer} from '../../../dev/server/localServer';
 import {readStack} from '../../../dev/server/stack';
 import {REPORT_TARGET_TYPES} from '../../../domain/moderation/types';
 import {HOUR_MS} from '../../../domain/time';
-import {createClub} from '../../support/clubs';
+import {createClub, createModerator} from '../../support/clubs';
 import {PITCH_ADDRESS, postMatch} from '../../support/matches';
 import {postComment, postShare} from '../../support/media';
 import {openDirectChat, sendText} from '../../support/messages';
 import {
   createReportedTarget,
   createTarget,
+  openCase,
   readReports,
   REPORTED_TEXT,
   submitReport,
@@ -209,7 +210,7 @@ describe("a reporter's access", () => {
     );
   });
 
-  it('excludes a match chat after removal from the match', async () => {
+  it('excludes a message that was sent after their removal from the match', async () => {
     const [organiser, player] = await server.createUsers(2);
     const {matchId} = await postMatch(server, organiser, {approved: [player]});
     await organiser.call('declineResponse', {matchId, playerId: player.id});
@@ -242,5 +243,54 @@ describe("a reporter's access", () => {
         NOT_AVAILABLE,
       );
     }
+  });
+});
+
+describe("a player whom the organiser's block removed from a match", () => {
+  async function setUpRemoval(player) {
+    const organiser = await server.createUser();
+    const {matchId} = await postMatch(server, organiser, {approved: [player]});
+    await sendText(player, matchId, 'Which gate?');
+    const message = await sendText(organiser, matchId, REPORTED_TEXT);
+    await organiser.call('blockUser', {userId: player.id});
+    await sendText(organiser, matchId, 'After the removal');
+    return {message, target: {targetType: 'match', targetId: matchId}};
+  }
+
+  it('reports the match with its chat up to the removal', async () => {
+    const [player, moderator] = await Promise.all([
+      server.createUser(),
+      createModerator(server),
+    ]);
+    const {target} = await setUpRemoval(player);
+
+    const caseId = await openCase(server, player, target);
+
+    const {reports} = await moderator.call('getReportCase', {caseId});
+    assert.deepEqual(
+      reports[0].precedingContent.flatMap(({segments}) => segments),
+      ['Which gate?', REPORTED_TEXT],
+    );
+  });
+
+  it('reports a message from before the removal', async () => {
+    const player = await server.createUser();
+    const target = toMessageTarget((await setUpRemoval(player)).message);
+
+    await submitReport(player, target);
+
+    assert.equal((await readReports(server, target)).length, 1);
+  });
+
+  it('cannot decide that case as a moderator', async () => {
+    const moderator = await createModerator(server);
+    const {target} = await setUpRemoval(moderator);
+    await submitReport(await server.createUser(), target);
+
+    const caseId = await openCase(server, moderator, target);
+
+    await assert.rejects(moderator.call('getReportCase', {caseId}), {
+      code: 'reportCaseNotAvailable',
+    });
   });
 });

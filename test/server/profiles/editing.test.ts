@@ -13,7 +13,10 @@ import {createTestServer} from '../../support/testServer';
 /** Sends an outbox operation as the app of `user` does, under the rules. */
 function sendOperation(server, user, operation, payload) {
   const platform = {
-    firebase: {db: server.createClientDb(user.id)},
+    firebase: {
+      auth: {authStateReady: async () => {}},
+      db: server.createClientDb(user.id),
+    },
     crashReporter: {reportError: assert.ifError},
   };
   return operation.send(
@@ -32,16 +35,16 @@ describe('a profile that is written directly', () => {
     return server.readData(`profiles/${user.id}`);
   }
 
-  it('has a phone number in its name masked', async () =>
+  it('has a disguised phone number in its name masked', async () =>
     assert.equal(
-      (await saveAndRead({}, {displayName: 'Deniz 0532 123 45 67'}))
+      (await saveAndRead({}, {displayName: 'Deniz O532 123 45 67'}))
         .displayName,
       'Deniz •••',
     ));
 
-  it('has an e-mail address in its bio masked', async () =>
+  it('has a disguised e-mail address in its bio masked', async () =>
     assert.equal(
-      (await saveAndRead({}, {bio: 'Yaz: deniz@gmail.com'})).bio,
+      (await saveAndRead({}, {bio: 'Yaz: deniz et gmail nokta com'})).bio,
       'Yaz: •••',
     ));
 

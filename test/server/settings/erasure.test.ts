@@ -205,3 +205,19 @@ for (const isInterrupted of [false, true]) {
     });
   });
 }
+
+describe('simultaneous erasures', () => {
+  it("do not depend on Auth's batch deletion, which allows one request a second", async testContext => {
+    const server = createTestServer(testContext);
+    testContext.mock.method(server.auth, 'deleteUsers', () =>
+      Promise.reject(new Error('QUOTA_EXCEEDED')),
+    );
+    for (const user of await server.createUsers(2)) {
+      await user.call('deleteAccount', {confirmation: 'DELETE'});
+    }
+
+    await server.runBackgroundWork();
+
+    assert.deepEqual((await server.auth.listUsers()).users, []);
+  });
+});

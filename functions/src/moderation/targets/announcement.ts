@@ -1,5 +1,7 @@
+import {trialCancellationJob} from '../../announcements/cancelTrials';
 import {getAnnouncementRef} from '../../announcements/store';
 import {readDocument} from '../../core/firestore';
+import {enqueueJob} from '../../core/jobs';
 import {canViewAuthors} from './authorAccess';
 import type {TargetLoader} from './types';
 
@@ -18,6 +20,9 @@ export const loadAnnouncement: TargetLoader = async (
     content: {authorId: clubId, text: description, media: null, createdAt},
     isHidden: announcement.hidden,
     checkCallerAccess: () => canViewAuthors(context, transaction, [clubId]),
-    writeHidden: hidden => transaction.update(reference, {hidden}),
+    writeHidden(hidden) {
+      transaction.update(reference, {hidden});
+      enqueueJob(context, transaction, trialCancellationJob, {clubId});
+    },
   };
 };

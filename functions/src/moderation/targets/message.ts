@@ -1,17 +1,17 @@
 import {parseMessageTargetId} from '../../../../domain/messages/conversation';
 import {PRECEDING_MESSAGE_COUNT} from '../../../../domain/moderation/types';
-import {readDocuments, readQuery} from '../../core/firestore';
+import {readDocuments} from '../../core/firestore';
 import {prepareMessageHiding} from '../../messages/hideMessage';
+import {readLatestMessages} from '../../messages/readMessages';
 import {
   getConversationRef,
   getHiddenMessageRef,
   getMessageRef,
-  getMessages,
 } from '../../messages/store';
 import {toMessageContent} from '../messageContent';
 import type {TargetLoader} from './types';
 
-/** Membership alone gives access, so a chat that a block has frozen can still be reported. */
+/** Membership, now or after the message was sent, gives access, so a chat that a block has frozen can still be reported. */
 export const loadMessage: TargetLoader = async (
   context,
   transaction,
@@ -36,16 +36,16 @@ export const loadMessage: TargetLoader = async (
       text: hiddenMessage?.text ?? message.text,
     }),
     isHidden: message.hidden,
-    checkCallerAccess: async () => conversation.memberIds.includes(callerId),
+    checkCallerAccess: async () =>
+      conversation.memberIds.includes(callerId) ||
+      message.createdAt <= (conversation.participants[callerId]?.leftAt ?? 0),
     async readPrecedingContent() {
-      const messages = await readQuery(
-        getMessages(db, conversation.id)
-          .where('createdAt', '<', message.createdAt)
-          .orderBy('createdAt', 'desc')
-          .limit(PRECEDING_MESSAGE_COUNT),
-        transaction,
-      );
-      return messages.reverse().map(toMessageContent);
+      const messages = await readLatestMessages(db, transaction, {
+        conversationId: conversation.id,
+        maxCreatedAt: message.createdAt - 1,
+        maxCount: PRECEDING_MESSAGE_COUNT,
+      });
+      return messages.map(toMessageContent);
     },
     writeHidden: await prepareMessageHiding(context, transaction, key),
   };
