@@ -1,3 +1,4 @@
+import * as fileSystem from '@dr.pogodin/react-native-fs';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import * as Sentry from '@sentry/react-native';
 import {deleteApp} from 'firebase/app';
@@ -8,8 +9,17 @@ import {
   toPickerDate,
 } from '../../src/platform/native/dateInput';
 import {createFirebaseClients} from '../../src/platform/native/firebase';
+import {shareSheet} from '../../src/platform/native/shareSheet';
 import {installFakeClock} from './offline/fakeClock';
 
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/var/app/Caches',
+  exists: async () => true,
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
+  writeFile: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
@@ -97,5 +107,24 @@ describe('createCrashReporter', () => {
     expect(event).toEqual({
       exception: {values: [{value: '[email] opened /media/1'}]},
     });
+  });
+});
+
+describe('shareSheet', () => {
+  it('removes the directory of the files that it has shared', async () => {
+    await shareSheet.shareFile({
+      name: 'data.json',
+      type: 'application/json',
+      text: '{}',
+    });
+
+    await shareSheet.removeSharedFiles();
+
+    const [removedDirectory] = fileSystem.unlink.mock.lastCall;
+    expect(fileSystem.writeFile).toHaveBeenCalledWith(
+      `${removedDirectory}/data.json`,
+      '{}',
+      'utf8',
+    );
   });
 });

@@ -4,7 +4,7 @@ import type {IconGlyph} from './Icon';
 import ListRow from './ListRow';
 import Sheet, {type SheetProps} from './Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon: IconGlyph;
   isDestructive?: boolean;

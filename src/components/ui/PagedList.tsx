@@ -10,6 +10,9 @@ import {colors} from '../../styles/tokens';
 import ErrorState from './ErrorState';
 import Skeleton from './Skeleton';
 
+/** FlashList indexes `data` from a viewability timer, which throws if it has become undefined. */
+const NO_ITEMS: never[] = [];
+
 interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   state: PagedResourceState<Item>;
   emptyState: ReactElement;
@@ -50,7 +53,7 @@ export default function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
       {...listProps}
-      data={data}
+      data={data ?? NO_ITEMS}
       onEndReached={fetchNextPage}
       ListFooterComponent={renderFooter()}
       refreshControl={

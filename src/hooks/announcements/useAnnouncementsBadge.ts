@@ -1,10 +1,9 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {NOTICE_KINDS} from '../../../domain/notices/types';
 import {getMyApplicationsResource} from '../../services/announcements/resources';
 import {CLUB_QUERY_KEYS} from '../../services/clubs/resources';
 import {useIsClubManager} from '../accounts/useAccount';
 import {usePagedResource} from '../core/useResource';
+import {useInvalidateOnNotice} from '../notices/useInvalidateOnNotice';
 import {useTargetNotices, useUnreadNotices} from '../notices/useUnreadNotices';
 
 /**
@@ -13,20 +12,13 @@ import {useTargetNotices, useUnreadNotices} from '../notices/useUnreadNotices';
  * queries when a notice reports a change.
  */
 export function useAnnouncementsBadge(): number {
-  const queryClient = useQueryClient();
   const isManager = useIsClubManager();
   const applicantNotices = useTargetNotices('announcement');
   const notices = useUnreadNotices().filter(
     ({kind}) => NOTICE_KINDS[kind].topic === 'clubs',
   );
-  const latestNoticeTime = notices[0]?.createdAt;
+
   usePagedResource(isManager ? null : getMyApplicationsResource());
-  useEffect(() => {
-    if (latestNoticeTime !== undefined) {
-      CLUB_QUERY_KEYS.forEach(queryKey =>
-        queryClient.invalidateQueries({queryKey}),
-      );
-    }
-  }, [latestNoticeTime, queryClient]);
+  useInvalidateOnNotice(notices, CLUB_QUERY_KEYS);
   return isManager ? applicantNotices.length : notices.length;
 }

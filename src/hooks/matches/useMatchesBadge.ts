@@ -1,6 +1,5 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {MATCH_LIST_KEYS} from '../../services/matches/resources';
+import {useInvalidateOnNotice} from '../notices/useInvalidateOnNotice';
 import {
   useTargetNotices,
   useUnreadNoticeCount,
@@ -12,15 +11,7 @@ import {useMyMatches} from './useMatchLists';
  * also keeps "My matches" and its addresses current in the mirror.
  */
 export function useMatchesBadge(): number {
-  const queryClient = useQueryClient();
-  const latestNoticeTime = useTargetNotices('match')[0]?.createdAt;
   useMyMatches('upcoming');
-  useEffect(() => {
-    if (latestNoticeTime !== undefined) {
-      MATCH_LIST_KEYS.forEach(queryKey =>
-        queryClient.invalidateQueries({queryKey}),
-      );
-    }
-  }, [latestNoticeTime, queryClient]);
+  useInvalidateOnNotice(useTargetNotices('match'), MATCH_LIST_KEYS);
   return useUnreadNoticeCount(['matches']);
 }

@@ -20,7 +20,7 @@ import {useAction} from '../core/useAction';
 import {useIsOnline} from '../core/useIsOnline';
 import {useLiveResource, type LiveResourceState} from '../core/useLiveResource';
 import {useResource} from '../core/useResource';
-import {useRefetchOnMismatch} from './useInbox';
+import {useRefetchOnMismatch} from './useRefetchOnMismatch';
 
 /** The `ChatAccess` fields are missing until the server or the mirror has supplied them. */
 export type Chat = ConversationView & Partial<ChatAccess>;

@@ -1,10 +1,5 @@
-import {useEffect, useEffectEvent, useMemo} from 'react';
-import {PAGE_SIZE} from '../../../domain/limits';
-import {
-  CONVERSATION_PAGE_SIZE,
-  countUnreadMessages,
-  isListedConversation,
-} from '../../../domain/messages/conversation';
+import {useMemo} from 'react';
+import {countUnreadMessages} from '../../../domain/messages/conversation';
 import type {
   Conversation,
   ConversationView,
@@ -15,7 +10,6 @@ import {
   getConversationListResource,
   getRecentConversationsResource,
   getRecentReadMarksResource,
-  getRecentRequestsResource,
   getRequestListResource,
 } from '../../services/messages/resources';
 import {useAccount} from '../accounts/useAccount';
@@ -83,61 +77,4 @@ export function useInbox(): Inbox {
     requestCount: requests.data?.length ?? 0,
     isReconnecting: recent.isReconnecting,
   };
-}
-
-/** Calls `refetch` when a listener and a command have both answered, with different sets of keys. */
-export function useRefetchOnMismatch(
-  liveKeys: string[] | undefined,
-  fetchedKeys: string[] | undefined,
-  refetch: () => unknown,
-): void {
-  const [liveSignature, fetchedSignature] = [liveKeys, fetchedKeys].map(
-    keys => keys && [...keys].sort().join(),
-  );
-  const refetchData = useEffectEvent(() => refetch());
-  useEffect(() => {
-    if (
-      liveSignature !== undefined &&
-      fetchedSignature !== undefined &&
-      liveSignature !== fetchedSignature
-    ) {
-      refetchData();
-    }
-  }, [liveSignature, fetchedSignature]);
-}
-
-function toMembershipKey({id, memberIds}: Conversation): string {
-  return [id, ...memberIds].join('/');
-}
-
-/** Returns the tab's badge count. The tab bar is always mounted, so this also adds and removes the inbox's rows. */
-export function useMessagesBadge(): number {
-  const userId = useAccount().id;
-  const {conversations, requests, unreadConversationCount, requestCount} =
-    useInbox();
-  const recentConversations = useLiveResource(
-    getRecentConversationsResource(userId),
-  ).data;
-  const recentRequests = useLiveResource(
-    getRecentRequestsResource(userId),
-  ).data;
-
-  const liveKeys = recentConversations
-    ?.filter(isListedConversation)
-    .map(toMembershipKey);
-  const isListenerFull = recentConversations?.length === CONVERSATION_PAGE_SIZE;
-  const firstPage = isListenerFull
-    ? conversations.data?.slice(0, liveKeys?.length)
-    : conversations.data;
-  useRefetchOnMismatch(
-    liveKeys,
-    firstPage?.map(({conversation}) => toMembershipKey(conversation)),
-    conversations.refetch,
-  );
-  useRefetchOnMismatch(
-    recentRequests?.map(({id}) => id),
-    requests.data?.slice(0, PAGE_SIZE).map(({request}) => request.id),
-    requests.refetch,
-  );
-  return unreadConversationCount + requestCount;
 }

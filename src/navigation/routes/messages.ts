@@ -1,5 +1,5 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import {useMessagesBadge} from '../../hooks/messages/useInbox';
+import {useMessagesBadge} from '../../hooks/messages/useMessagesBadge';
 import ConversationScreen from '../../screens/tabs/messages/ConversationScreen';
 import MessagesScreen from '../../screens/tabs/messages/MessagesScreen';
 import {createTabOptions} from '../tabOptions';

@@ -5,7 +5,7 @@ const EMAIL_PATTERN = /[\w.+-]{1,64}@[\w.-]+/g;
 const URL_QUERY_PATTERN = /\?\S+/g;
 
 /** Removes e-mail addresses, URL queries (media tickets) and user data from `event`. */
-export function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const values = event.exception?.values?.map(exception => ({
     ...exception,
     value: exception.value

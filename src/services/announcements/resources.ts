@@ -9,11 +9,10 @@ import type {
 import {
   createCommandResource,
   createPagedCommandResource,
+  MIRRORED,
   type PagedResource,
   type Resource,
 } from '../core/resources';
-
-const MIRRORED = {isMirrored: true};
 
 export function getAnnouncementResource(
   announcementId: string,

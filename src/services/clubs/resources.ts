@@ -11,12 +11,11 @@ import {
   createCommandResource,
   createDocumentResource,
   createPagedCommandResource,
+  MIRRORED,
   type LiveResource,
   type PagedResource,
   type Resource,
 } from '../core/resources';
-
-const MIRRORED = {isMirrored: true};
 
 /** The queries that any change to a club, roster, announcement or application makes stale. */
 export const CLUB_QUERY_KEYS: QueryKey[] = [

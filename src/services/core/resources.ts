@@ -23,6 +23,8 @@ export interface ResourceOptions {
   isMirrored?: boolean;
 }
 
+export const MIRRORED: ResourceOptions = {isMirrored: true};
+
 interface KeyedResource extends ResourceOptions {
   key: QueryKey;
 }
@@ -36,7 +38,7 @@ export interface PagedResource<Item> extends KeyedResource {
   fetchPage(platform: Platform, cursor: string | null): Promise<Page<Item>>;
 }
 
-export interface SnapshotObserver<Data> {
+interface SnapshotObserver<Data> {
   onSnapshot(data: Data, isFromCache: boolean): void;
   onError(error: unknown): void;
 }

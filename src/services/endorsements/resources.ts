@@ -6,6 +6,7 @@ import type {
 import {
   createCommandResource,
   createPagedCommandResource,
+  MIRRORED,
   type PagedResource,
   type Resource,
 } from '../core/resources';
@@ -17,11 +18,7 @@ export function getGivenEndorsementResource(
 }
 
 export function getReceivedEndorsementsResource(): PagedResource<ReceivedEndorsement> {
-  return createPagedCommandResource(
-    'listReceivedEndorsements',
-    {},
-    {isMirrored: true},
-  );
+  return createPagedCommandResource('listReceivedEndorsements', {}, MIRRORED);
 }
 
 export function getEndorsementReviewsResource(): PagedResource<EndorsementReview> {

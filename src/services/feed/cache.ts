@@ -5,6 +5,7 @@ import type {
   CommentListItem,
   ShareListItem,
 } from '../../../domain/feed/types';
+import {listCachedItems} from '../core/cachedItems';
 import {
   getCommentsResource,
   getFeedResource,
@@ -106,11 +107,9 @@ export function findListedShare(
   queryClient: QueryClient,
   shareId: string,
 ): ShareListItem | undefined {
-  return SHARE_LIST_KEYS.flatMap(queryKey =>
-    queryClient.getQueriesData<Pages<ShareListItem>>({queryKey}),
-  )
-    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
-    .find(({share}) => share.id === shareId);
+  return listCachedItems<ShareListItem>(queryClient, SHARE_LIST_KEYS).find(
+    ({share}) => share.id === shareId,
+  );
 }
 
 export function addCachedComment(

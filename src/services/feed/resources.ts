@@ -8,12 +8,11 @@ import {
   createCommandResource,
   createPagedCommandResource,
   createQueryResource,
+  MIRRORED,
   type LiveResource,
   type PagedResource,
   type Resource,
 } from '../core/resources';
-
-const MIRRORED = {isMirrored: true};
 
 export function getFeedResource(): PagedResource<ShareListItem> {
   return createPagedCommandResource('listFeed', {}, MIRRORED);

@@ -5,12 +5,16 @@ import type {
 } from '../../../domain/matches/alerts';
 import type {Platform} from '../../platform/types';
 import {sendOwnerWrite} from '../core/ownerWrite';
-import {createDocumentResource, type Resource} from '../core/resources';
+import {
+  createDocumentResource,
+  MIRRORED,
+  type Resource,
+} from '../core/resources';
 
 export function getAlertSettingsResource(
   userId: string,
 ): Resource<AlertSubscription | null> {
-  return createDocumentResource(['matchAlerts', userId], {isMirrored: true});
+  return createDocumentResource(['matchAlerts', userId], MIRRORED);
 }
 
 /** Saves the user's alert settings. Null turns the alerts off. */

@@ -10,18 +10,17 @@ import type {
   MatchResponse,
   Responder,
 } from '../../../domain/matches/types';
-import type {Page} from '../../../domain/command';
+import {listCachedItems} from '../core/cachedItems';
 import {
   createCommandResource,
   createDocumentResource,
   createPagedCommandResource,
   createQueryResource,
+  MIRRORED,
   type LiveResource,
   type PagedResource,
   type Resource,
 } from '../core/resources';
-
-const MIRRORED = {isMirrored: true};
 
 /** The queries that any change to a match or a response makes stale. */
 export const MATCH_LIST_KEYS: QueryKey[] = [
@@ -99,12 +98,8 @@ export function findListedMatch(
   queryClient: QueryClient,
   matchId: string,
 ): MatchListItem | undefined {
-  return ['listMyMatches', 'listMatches']
-    .flatMap(name =>
-      queryClient.getQueriesData<{pages: Page<MatchListItem>[]}>({
-        queryKey: [name],
-      }),
-    )
-    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
-    .find(({match}) => match.id === matchId);
+  return listCachedItems<MatchListItem>(queryClient, [
+    ['listMyMatches'],
+    ['listMatches'],
+  ]).find(({match}) => match.id === matchId);
 }

@@ -1,4 +1,4 @@
-import type {InfiniteData, QueryClient} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 import {
   collection,
   limit,
@@ -7,7 +7,6 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore';
-import type {Page} from '../../../domain/command';
 import {PAGE_SIZE} from '../../../domain/limits';
 import {
   CONVERSATION_PAGE_SIZE,
@@ -26,17 +25,17 @@ import type {
   ReadMark,
 } from '../../../domain/messages/types';
 import {toPairId} from '../../../domain/schemas';
+import {listCachedItems} from '../core/cachedItems';
 import {
   createCommandResource,
   createDocumentResource,
   createPagedCommandResource,
   createQueryResource,
+  MIRRORED,
   type LiveResource,
   type PagedResource,
   type Resource,
 } from '../core/resources';
-
-const MIRRORED = {isMirrored: true};
 
 export function getConversationListResource(): PagedResource<ConversationView> {
   return createPagedCommandResource('listConversations', {}, MIRRORED);
@@ -91,12 +90,9 @@ export function findListedConversation(
   queryClient: QueryClient,
   conversationId: string,
 ): ConversationView | undefined {
-  return queryClient
-    .getQueryData<InfiniteData<Page<ConversationView>>>(
-      getConversationListResource().key,
-    )
-    ?.pages.flatMap(page => page.items)
-    .find(({conversation}) => conversation.id === conversationId);
+  return listCachedItems<ConversationView>(queryClient, [
+    getConversationListResource().key,
+  ]).find(({conversation}) => conversation.id === conversationId);
 }
 
 /** One page of messages, newest first: the latest, or those created before `beforeTimestamp`. */

@@ -11,6 +11,7 @@ import type {
 import {
   createCommandResource,
   createPagedCommandResource,
+  MIRRORED,
   type PagedResource,
   type Resource,
 } from '../core/resources';
@@ -55,7 +56,7 @@ export function getHiddenReasonResource({
   return createCommandResource(
     'getHiddenReason',
     {targetType, targetId},
-    {isMirrored: true},
+    MIRRORED,
   );
 }
 

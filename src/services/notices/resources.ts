@@ -3,6 +3,7 @@ import {createUnreadNoticesQuery} from '../../platform/listenerGateway';
 import {
   createPagedCommandResource,
   createQueryResource,
+  MIRRORED,
   type LiveResource,
   type PagedResource,
 } from '../core/resources';
@@ -13,10 +14,10 @@ export function getUnreadNoticesResource(
   return createQueryResource(
     ['unreadNotices'],
     db => createUnreadNoticesQuery(db, userId),
-    {isMirrored: true},
+    MIRRORED,
   );
 }
 
 export function getInboxResource(): PagedResource<NoticeItem> {
-  return createPagedCommandResource('listNotices', {}, {isMirrored: true});
+  return createPagedCommandResource('listNotices', {}, MIRRORED);
 }

@@ -9,12 +9,13 @@ import {sendRequest} from '../core/request';
 import {
   createCommandResource,
   createPagedCommandResource,
+  MIRRORED,
   type PagedResource,
   type Resource,
 } from '../core/resources';
 
 export function getCareerResource(userId: string): Resource<CareerRow[]> {
-  return createCommandResource('getCareer', {userId}, {isMirrored: true});
+  return createCommandResource('getCareer', {userId}, MIRRORED);
 }
 
 /** Whether `followerId` follows `followeeId`. */

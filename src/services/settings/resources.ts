@@ -6,17 +6,18 @@ import {sendOwnerWrite} from '../core/ownerWrite';
 import {
   createCommandResource,
   createDocumentResource,
+  MIRRORED,
   type Resource,
 } from '../core/resources';
 
 export function getOperatorResource(): Resource<Operator> {
-  return createCommandResource('getOperator', {}, {isMirrored: true});
+  return createCommandResource('getOperator', {}, MIRRORED);
 }
 
 export function getSettingsResource(
   userId: string,
 ): Resource<UserSettings | null> {
-  return createDocumentResource(['settings', userId], {isMirrored: true});
+  return createDocumentResource(['settings', userId], MIRRORED);
 }
 
 export function saveSettings(
