@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isSameContent} from '../../../../domain/moderation/masking';
-import type {CaseView} from '../../../../domain/moderation/views';
+import type {CaseView, ReportView} from '../../../../domain/moderation/views';
 import {useNow} from '../../../hooks/core/useNow';
 import {joinDetails} from '../../../utils/formatProfile';
 import {formatDayAndTime} from '../../../utils/formatTime';
@@ -29,6 +29,8 @@ export default function CaseContent({view}: {view: CaseView}): ReactElement {
   const isEdited =
     currentContent !== null &&
     !isSameContent(currentContent, reports.at(-1)?.content);
+  const hasChatCopy = ({precedingContent}: ReportView): boolean =>
+    reportCase.targetType === 'match' && precedingContent.length > 0;
   return (
     <ScrollContent>
       {firstReport && (
@@ -81,8 +83,14 @@ export default function CaseContent({view}: {view: CaseView}): ReactElement {
             </Typography>
           </View>
           {index > 0 &&
-            !isSameContent(report.content, reports[index - 1]?.content) && (
-              <CopyCard content={report.content} authors={authors} now={now} />
+            (hasChatCopy(report) ||
+              !isSameContent(report.content, reports[index - 1]?.content)) && (
+              <CopyCard
+                content={report.content}
+                precedingContent={report.precedingContent}
+                authors={authors}
+                now={now}
+              />
             )}
         </Column>
       ))}

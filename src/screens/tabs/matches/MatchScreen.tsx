@@ -1,6 +1,7 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import FormerMatchReport from '../../../components/tabs/matches/FormerMatchReport';
 import MatchContent from '../../../components/tabs/matches/MatchContent';
 import MatchFooter from '../../../components/tabs/matches/MatchFooter';
 import MatchMenu from '../../../components/tabs/matches/MatchMenu';
@@ -33,7 +34,15 @@ export default function MatchScreen({
           actions={view && <MatchMenu view={view} now={now} />}
         />
       }
-      footer={view && <MatchFooter view={view} now={now} />}>
+      footer={
+        view ? (
+          <MatchFooter view={view} now={now} />
+        ) : (
+          state.refusal?.code === 'matchNotAvailable' && (
+            <FormerMatchReport matchId={matchId} />
+          )
+        )
+      }>
       <ResourceView state={state}>
         {data => <MatchContent view={data} now={now} />}
       </ResourceView>
