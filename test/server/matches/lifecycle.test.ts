@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {describe, it} from 'node:test';
+import {before, describe, it} from 'node:test';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import {runTriggers} from '../../../functions/src/runtime/triggers';
 import {applyGuardianAction} from '../../../functions/src/settings/guardianActions';
@@ -265,8 +265,7 @@ describe("a match link's page", () => {
 });
 
 describe('a match that its players can no longer open', () => {
-  async function setUpMinorsMatch(testContext) {
-    const server = createTestServer(testContext);
+  async function setUpMinorsMatch(server) {
     const organiser = await server.createUser({age: 16});
     const player = await server.createUser({age: 16});
     const teammate = await server.createUser({age: 16});
@@ -314,7 +313,7 @@ describe('a match that its players can no longer open', () => {
     'its organiser loses consent': withdrawOrganiserConsent,
   })) {
     it(`warns an approved player and their guardian when ${cause}`, async testContext => {
-      const scenario = await setUpMinorsMatch(testContext);
+      const scenario = await setUpMinorsMatch(createTestServer(testContext));
 
       await applyCause(scenario);
 
@@ -330,23 +329,8 @@ describe('a match that its players can no longer open', () => {
     });
   }
 
-  it('mails a guardian once for an event that is delivered twice', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
-    const {server, organiser} = scenario;
-    await applyDecisions(scenario, 'profile', 'suspend');
-
-    await runTriggers(server.createContext(), 'profiles', {
-      documentId: organiser.id,
-      before: undefined,
-      after: await server.readData(`profiles/${organiser.id}`),
-    });
-    await server.runBackgroundWork();
-
-    assert.equal(scenario.listGuardianMails(/on hold/).length, 1);
-  });
-
   it('resumes when it is restored', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
+    const scenario = await setUpMinorsMatch(createTestServer(testContext));
 
     await applyDecisions(scenario, 'match', 'hide', 'restore');
 
@@ -355,7 +339,7 @@ describe('a match that its players can no longer open', () => {
   });
 
   it('stays paused while one of two causes remains', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
+    const scenario = await setUpMinorsMatch(createTestServer(testContext));
 
     await applyDecisions(scenario, 'match', 'hide', 'suspend', 'restore');
 
@@ -365,56 +349,77 @@ describe('a match that its players can no longer open', () => {
     assert.equal(isPaused, true);
   });
 
-  it('has a read-only chat', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
+  describe('with a suspended organiser', () => {
+    const pausedServer = createTestServer();
+    let scenario;
+    before(async () => {
+      scenario = await setUpMinorsMatch(pausedServer);
+      await applyDecisions(scenario, 'profile', 'suspend');
+    });
 
-    await applyDecisions(scenario, 'profile', 'suspend');
+    it('mails a guardian once for an event that is delivered twice', async () => {
+      const {server, organiser} = scenario;
 
-    await assert.rejects(sendText(scenario.player, scenario.match.matchId), {
-      code: 'chatClosed',
+      await runTriggers(server.createContext(), 'profiles', {
+        documentId: organiser.id,
+        before: undefined,
+        after: await server.readData(`profiles/${organiser.id}`),
+      });
+      await server.runBackgroundWork();
+
+      assert.equal(scenario.listGuardianMails(/on hold/).length, 1);
+    });
+
+    it('has a read-only chat', async () => {
+      await assert.rejects(sendText(scenario.player, scenario.match.matchId), {
+        code: 'chatClosed',
+      });
+    });
+
+    it('ends as cancelled instead of played', async () => {
+      const {server, match} = scenario;
+
+      server.setTime(match.startsAt + 3 * HOUR_MS);
+      await server.runSweep();
+
+      assert.equal(
+        (await server.readData(`matches/${match.matchId}`)).state,
+        'cancelled',
+      );
     });
   });
 
-  it('ends as cancelled instead of played', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
-    const {server, match} = scenario;
-    await applyDecisions(scenario, 'profile', 'suspend');
+  describe('when hidden', () => {
+    const pausedServer = createTestServer();
+    let scenario;
+    before(async () => {
+      scenario = await setUpMinorsMatch(pausedServer);
+      await applyDecisions(scenario, 'match', 'hide');
+    });
 
-    server.setTime(match.startsAt + 3 * HOUR_MS);
-    await server.runSweep();
+    it('mails no text that is edited while it is hidden', async () => {
+      const {server, organiser, match} = scenario;
 
-    assert.equal(
-      (await server.readData(`matches/${match.matchId}`)).state,
-      'cancelled',
-    );
-  });
+      await organiser.call('editMatch', {...match, neighbourhood: 'Insult'});
+      await organiser.call('cancelMatch', {matchId: match.matchId});
+      await server.runBackgroundWork();
 
-  it('is named by its district when it is cancelled while hidden', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
-    const {matchId, startsAt, district} = scenario.match;
-    await applyDecisions(scenario, 'match', 'hide');
+      assert.deepEqual(
+        server.mails.filter(({text}) => text.includes('Insult')),
+        [],
+      );
+    });
 
-    await scenario.organiser.call('cancelMatch', {matchId});
+    it('is named by its district when it is cancelled while hidden', async () => {
+      const {matchId, startsAt, district} = scenario.match;
 
-    assert.deepEqual(
-      (await findInboxItem(scenario.player, 'matchCancelled')).match,
-      {startsAt, neighbourhood: district},
-    );
-  });
+      await scenario.organiser.call('cancelMatch', {matchId});
 
-  it('mails no text that is edited while it is hidden', async testContext => {
-    const scenario = await setUpMinorsMatch(testContext);
-    const {server, organiser, match} = scenario;
-    await applyDecisions(scenario, 'match', 'hide');
-
-    await organiser.call('editMatch', {...match, neighbourhood: 'Insult'});
-    await organiser.call('cancelMatch', {matchId: match.matchId});
-    await server.runBackgroundWork();
-
-    assert.deepEqual(
-      server.mails.filter(({text}) => text.includes('Insult')),
-      [],
-    );
+      assert.deepEqual(
+        (await findInboxItem(scenario.player, 'matchCancelled')).match,
+        {startsAt, neighbourhood: district},
+      );
+    });
   });
 });
 
