@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {before, describe, it} from 'node:test';
+import {describe, it} from 'node:test';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../domain/time';
 import {runTriggers} from '../../../functions/src/runtime/triggers';
 import {
