@@ -116,3 +116,12 @@ export async function setTriggersEnabled(
     {method: 'PUT'},
   );
 }
+
+/** Starts the workers of `api` and `web`, so that their first requests are not slow. */
+export async function startHttpWorkers({ports}: Stack): Promise<void> {
+  await Promise.all(
+    ['api', 'web'].map(name =>
+      fetch(getFunctionUrl(ports, name), {method: 'OPTIONS'}),
+    ),
+  );
+}

@@ -1,10 +1,14 @@
 import {SECOND_MS} from '../../domain/time';
 import {getAccounts} from '../../functions/src/accounts/store';
-import {getAppUrl, getFunctionUrl} from '../environment';
+import {getAppUrl} from '../environment';
 import {seedSampleWorld} from '../samples';
 import {LocalServer} from '../server/localServer';
 import {readStack, type Stack} from '../server/stack';
-import {setTriggersEnabled, startEmulators} from './emulators';
+import {
+  setTriggersEnabled,
+  startEmulators,
+  startHttpWorkers,
+} from './emulators';
 import {registerCleanup, runLauncher} from './lifecycle';
 import {startMetro, WEB_BUNDLE_PATH} from './metro';
 import {checkPrerequisites, LaunchError} from './prerequisites';
@@ -21,11 +25,7 @@ async function startBackend(stack: Stack): Promise<void> {
     await seedSampleWorld(server);
     await setTriggersEnabled(stack, true);
   }
-  // Starts both HTTP workers, so that the first sign-in and the first photo are not slow.
-  await Promise.all([
-    fetch(getFunctionUrl(stack.ports, 'api'), {method: 'OPTIONS'}),
-    fetch(`${getFunctionUrl(stack.ports, 'web')}/health`),
-  ]);
+  await startHttpWorkers(stack);
 
   // The emulator runs no schedules.
   const interval = setInterval(

@@ -2,7 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {registerRootComponent} from 'expo';
 import {initializeApp} from 'firebase/app';
 import {indexedDBLocalPersistence, initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
+import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import App from '../../App';
 import {REGION} from '../../domain/deployment';
@@ -25,6 +25,13 @@ const firebase = {
   functions: getFunctions(app, REGION),
 };
 connectEmulators(firebase, ports);
+
+// The emulator keeps re-running the queries of a page that left without closing its stream.
+window.addEventListener('pagehide', () => disableNetwork(firebase.db));
+window.addEventListener(
+  'pageshow',
+  ({persisted}) => persisted && enableNetwork(firebase.db),
+);
 
 const platform: Platform = {
   firebase,

@@ -27,7 +27,7 @@ export const test = baseTest.extend({
       return phone;
     });
     const consoleErrors = phones.flatMap(phone => phone.getUnexpectedErrors());
-    await Promise.all(phones.map(phone => phone.page.context().close()));
+    await Promise.all(phones.map(phone => phone.close()));
     expect([...new Set(consoleErrors)], 'unexpected console errors').toEqual(
       [],
     );

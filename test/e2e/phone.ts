@@ -130,6 +130,12 @@ export class Phone {
     await context.setOffline(true);
   }
 
+  /** Leaves the page first, so that the app closes its Firestore stream. */
+  async close() {
+    await this.page.goto('about:blank');
+    await this.page.context().close();
+  }
+
   goOnline() {
     return this.page.context().setOffline(false);
   }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
 import {before, describe, it} from 'node:test';
 import {
   collection,
@@ -10,6 +11,7 @@ import {
   query,
   setDoc,
 } from 'firebase/firestore';
+import {HOST} from '../../dev/environment';
 import {createProfile} from '../../domain/profiles/profile';
 import {createTestServer} from '../support/testServer';
 
@@ -69,6 +71,21 @@ function createActorDocuments() {
     });
   }
   return documents;
+}
+
+/** Replaces the project's rules when `npm run test:mutations` runs this file. */
+async function loadMutatedRules({stack, projectId}) {
+  const rulesPath = process.env.VERKAC_RULES_PATH;
+  if (rulesPath) {
+    const content = await readFile(rulesPath, 'utf8');
+    await fetch(
+      `http://${HOST}:${stack.ports.firestore}/emulator/v1/projects/${projectId}:securityRules`,
+      {
+        method: 'PUT',
+        body: JSON.stringify({rules: {files: [{content}]}}),
+      },
+    );
+  }
 }
 
 export function createRulesFixture() {
@@ -145,7 +162,9 @@ export function createRulesFixture() {
   }
 
   const actorDocuments = createActorDocuments();
-  before(() => seedDocuments(actorDocuments));
+  before(() =>
+    Promise.all([seedDocuments(actorDocuments), loadMutatedRules(server)]),
+  );
   return {
     server,
     actorDocuments,

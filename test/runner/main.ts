@@ -3,7 +3,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdirSync, readdirSync, rmSync} from 'node:fs';
 import {availableParallelism} from 'node:os';
-import {startEmulators} from '../../dev/launcher/emulators';
+import {startEmulators, startHttpWorkers} from '../../dev/launcher/emulators';
 import {
   exitLauncher,
   registerCleanup,
@@ -126,6 +126,9 @@ async function startServices() {
     startEmulators(stack, {hasFunctions, isPersistent: false}),
     startWebServer(stack, {hasBundle: Boolean(hasBrowser)}),
   ]);
+  if (hasFunctions) {
+    await startHttpWorkers(stack);
+  }
 }
 
 runLauncher(async () => {

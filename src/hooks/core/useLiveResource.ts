@@ -55,6 +55,20 @@ export function useLiveResource<Data>(
   const keyHash = hashKey(queryKey);
   useEffect(() => subscribeToResource(), [keyHash, restartCount]);
 
+  // The SDK dates a document's absence by the stream's latest marker, and drops a
+  // creation that arrives behind that marker. A new subscription reads it afresh.
+  const isDocumentMissing = data === null;
+  useEffect(() => {
+    if (!isDocumentMissing) {
+      return undefined;
+    }
+    return queryClient.getMutationCache().subscribe(event => {
+      if (event.type === 'updated' && event.action.type === 'success') {
+        setRestartCount(count => count + 1);
+      }
+    });
+  }, [isDocumentMissing, queryClient]);
+
   const offlineRefusal = useOfflineRefusal(
     resource !== null && data === undefined,
   );
