@@ -16,7 +16,10 @@ export const WEB_BUNDLE_PATH = '/dev/web/main.bundle?platform=web&dev=true';
 
 /** Adds the web platform, whose only mapping is the renderer. */
 async function loadWebConfig(port?: number): Promise<MetroConfig> {
-  return mergeConfig(await loadConfig({port}), {
+  const config = await loadConfig({port});
+  return mergeConfig(config, {
+    // With one worker Metro compiles in this process, which delays the emulators and the seeding.
+    maxWorkers: Math.max(2, config.maxWorkers),
     reporter: {
       update(event) {
         if (event.type === 'bundling_error') {
