@@ -8,13 +8,11 @@ export const MAX_DESCRIPTION_LENGTH = 1000;
 
 export const announcementDetailsSchema = z
   .object({
-    position: z
-      .string()
-      .pipe(
-        z.enum(POSITIONS, {
-          message: toIssueMessage('announcementPositionRequired'),
-        }),
-      ),
+    position: z.string().pipe(
+      z.enum(POSITIONS, {
+        message: toIssueMessage('announcementPositionRequired'),
+      }),
+    ),
     city: citySchema,
     description: createPublicTextSchema({
       maxLength: MAX_DESCRIPTION_LENGTH,

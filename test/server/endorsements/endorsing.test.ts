@@ -93,13 +93,11 @@ describe('an endorsement', () => {
   });
 
   it('is refused after 50 in a day', async () => {
-    await server.db
-      .doc(`rateCounters/${endorser.id}_endorsements`)
-      .set({
-        subjectId: endorser.id,
-        count: 49,
-        expiresAt: server.getTime() + DAY_MS,
-      });
+    await server.db.doc(`rateCounters/${endorser.id}_endorsements`).set({
+      subjectId: endorser.id,
+      count: 49,
+      expiresAt: server.getTime() + DAY_MS,
+    });
     await endorsePlayer(endorser, player);
     await assert.rejects(endorsePlayer(endorser, player), {
       code: 'rateLimited',

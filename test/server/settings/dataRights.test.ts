@@ -95,13 +95,11 @@ describe('exportPersonalData', () => {
 
   it('is refused the sixth time in a day', async () => {
     const user = await server.createUser();
-    await server.db
-      .doc(`rateCounters/${user.id}_dataExports`)
-      .set({
-        subjectId: user.id,
-        count: 4,
-        expiresAt: server.getTime() + DAY_MS,
-      });
+    await server.db.doc(`rateCounters/${user.id}_dataExports`).set({
+      subjectId: user.id,
+      count: 4,
+      expiresAt: server.getTime() + DAY_MS,
+    });
     await user.call('exportPersonalData', {});
 
     await assert.rejects(user.call('exportPersonalData', {}), {
@@ -214,12 +212,10 @@ describe('an account without consent', () => {
 
   it('is kept if the guardian consented and later withdrew', async () => {
     const user = await server.createUser({age: 16});
-    await server.db
-      .doc(`users/${user.id}`)
-      .update({
-        accountState: 'pending_consent',
-        'consentRequest.status': 'withdrawn',
-      });
+    await server.db.doc(`users/${user.id}`).update({
+      accountState: 'pending_consent',
+      'consentRequest.status': 'withdrawn',
+    });
     await user.call('resendConsentLink', {guardianEmail: null});
 
     assert.equal(await readStateAfter(user, 31), 'pending_consent');
