@@ -39,6 +39,7 @@ const platform: Platform = {
   linkOrigins: [window.location.origin],
   storage: createAsyncStorage('app'),
   locale: navigator.language,
+  generateUuid: () => crypto.randomUUID(),
   crashReporter: {reportError: error => console.error(error)},
   dateInput: {kind: 'wheel', Wheel: DateWheel},
   shareSheet,

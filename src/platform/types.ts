@@ -53,6 +53,8 @@ export interface Platform {
   storage: AsyncStorage;
   /** The device's BCP 47 locale. */
   locale: string;
+  /** Cryptographically random, unlike Firestore's ids on Hermes. */
+  generateUuid(): string;
   crashReporter: CrashReporter;
   dateInput: DateInput;
   shareSheet: ShareSheet;

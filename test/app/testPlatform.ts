@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {deleteApp} from 'firebase/app';
 import {disableNetwork} from 'firebase/firestore';
@@ -26,6 +27,7 @@ export function createTestPlatform(overrides = {}) {
     storage: createAsyncStorage(`test-${storageCount}`),
     locale: 'en-GB',
     crashReporter: {reportError: jest.fn()},
+    generateUuid: randomUUID,
     dateInput,
     shareSheet: {
       shareText: jest.fn(),

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
 import type {CrashReporter, FirebaseClients, Platform} from '../types';
 import {dateInput} from './dateInput';
 import {createNativeMedia} from './media';
@@ -16,6 +17,7 @@ export function createNativePlatform(
     linkOrigins: [publicUrl],
     storage: createAsyncStorage('app'),
     locale: Intl.DateTimeFormat().resolvedOptions().locale,
+    generateUuid: randomUUID,
     crashReporter,
     dateInput,
     shareSheet,

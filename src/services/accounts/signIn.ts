@@ -1,7 +1,7 @@
 import {signInWithCustomToken} from 'firebase/auth';
 import type {Language} from '../../../domain/language';
 import type {Platform} from '../../platform/types';
-import {callCommand, generateId} from '../core/commands';
+import {callCommand} from '../core/commands';
 import {sendRequest} from '../core/request';
 
 interface Challenge {
@@ -23,7 +23,10 @@ export class SignInFlow {
     const challenge =
       this.pendingChallenge?.email === email
         ? this.pendingChallenge
-        : {challengeId: generateId(this.platform), email};
+        : {
+            challengeId: this.platform.generateUuid().replaceAll('-', ''),
+            email,
+          };
     this.pendingChallenge = challenge;
     await callCommand(this.platform, 'requestSignInCode', {
       ...challenge,
