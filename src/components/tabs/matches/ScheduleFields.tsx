@@ -4,11 +4,9 @@ import {
   MAX_KEEPER_COUNT,
   MAX_MISSING_COUNT,
 } from '../../../../domain/matches/details';
-import {toTimestamp} from '../../../../domain/time';
 import type {MatchFormApi} from '../../../hooks/matches/useMatchForm';
-import {formatDay} from '../../../utils/formatTime';
 import CountField from '../../ui/CountField';
-import DateField from '../../ui/DateField';
+import DateTimeFields from '../../ui/DateTimeFields';
 import EqualColumns from '../../ui/EqualColumns';
 import FormControl from '../../ui/FormControl';
 
@@ -21,31 +19,11 @@ export default function ScheduleFields({
   const {control} = form;
   return (
     <>
-      <EqualColumns>
-        <FormControl control={control} name="date">
-          {props => (
-            <DateField
-              {...props}
-              mode="date"
-              label={t('matches.fields.date')}
-              valueLabel={formatDay(toTimestamp(props.value), Date.now())}
-            />
-          )}
-        </FormControl>
-        <FormControl control={control} name="time">
-          {props => (
-            <DateField
-              {...props}
-              mode="time"
-              label={t('matches.fields.time')}
-              onChange={time => {
-                props.onChange(time);
-                form.clearErrors('date');
-              }}
-            />
-          )}
-        </FormControl>
-      </EqualColumns>
+      <DateTimeFields
+        form={form}
+        dateLabel={t('matches.fields.date')}
+        timeLabel={t('matches.fields.time')}
+      />
       <EqualColumns>
         <FormControl control={control} name="missingCount">
           {props => (
