@@ -52,7 +52,8 @@ function createNodeTestCommand(files) {
     process.execPath,
     '--import=tsx',
     '--test',
-    `--test-concurrency=${process.env.VERKAC_TEST_WORKERS ?? availableParallelism()}`,
+    // One more than the cores, because a test of a race mostly waits for locks.
+    `--test-concurrency=${process.env.VERKAC_TEST_WORKERS ?? availableParallelism() + 1}`,
     '--test-reporter=spec',
     '--test-reporter-destination=stdout',
     '--test-reporter=./test/runner/requireTestsReporter.js',
@@ -113,6 +114,15 @@ async function runCommand([command, ...commandArguments]) {
   return exitCode === 0;
 }
 
+async function runStaticChecks() {
+  const results = await Promise.all(
+    ['lint', 'typecheck'].map(script => runCommand(['npm', 'run', script])),
+  );
+  if (results.includes(false)) {
+    throw new LaunchError('Lint or the type check failed.');
+  }
+}
+
 async function startServices() {
   if (!hasEmulators) {
     return;
@@ -137,6 +147,9 @@ runLauncher(async () => {
     .filter(({files}) => files.length > 0);
   if (suites.length === 0) {
     throw new LaunchError(`No test files found for "${partList}".`);
+  }
+  if (parts.includes('static')) {
+    await runStaticChecks();
   }
   await startServices();
   const failedDirectories = [];

@@ -73,6 +73,12 @@ runLauncher(async () => {
   await checkPrerequisites(stack);
   mkdirSync(stack.dataDirectory, {recursive: true});
   await startEmulators(stack, {hasFunctions: false, isPersistent: false});
+  writeFileSync(rulesPath, rules);
+  for (const file of listTestFiles('match')) {
+    if (await hasFailedAssertion(file)) {
+      throw new LaunchError(`${file} fails on the unchanged rules.`);
+    }
+  }
   let undetectedCount = 0;
   for (const statement of rules.matchAll(/(allow [a-z, ]+: if)[^;]+;/g)) {
     const isDetected = await isMutationDetected(statement);
