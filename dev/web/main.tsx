@@ -2,10 +2,15 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {registerRootComponent} from 'expo';
 import {initializeApp} from 'firebase/app';
 import {indexedDBLocalPersistence, initializeAuth} from 'firebase/auth';
-import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import App from '../../App';
 import {REGION} from '../../domain/deployment';
+import {createFirestoreCache} from '../../src/platform/firestoreCache';
 import type {Platform} from '../../src/platform/types';
 import {connectEmulators, FIREBASE_OPTIONS} from '../connectEmulators';
 import {DEFAULT_APP_PORT, getFunctionUrl, getPorts} from '../environment';
@@ -21,7 +26,7 @@ const publicUrl = getFunctionUrl(ports, 'web');
 const app = initializeApp(FIREBASE_OPTIONS);
 const firebase = {
   auth: initializeAuth(app, {persistence: indexedDBLocalPersistence}),
-  db: getFirestore(app),
+  db: initializeFirestore(app, {localCache: createFirestoreCache()}),
   functions: getFunctions(app, REGION),
 };
 connectEmulators(firebase, ports);

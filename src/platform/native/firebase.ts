@@ -4,6 +4,7 @@ import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
 import {initializeFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {REGION} from '../../../domain/deployment';
+import {createFirestoreCache} from '../firestoreCache';
 import type {FirebaseClients} from '../types';
 import {createAuthStorage} from './authStorage';
 
@@ -17,7 +18,10 @@ export function createFirebaseClients(
       persistence: getReactNativePersistence(storage),
     }),
     // The streaming transport stalls on some Android networks.
-    db: initializeFirestore(app, {experimentalForceLongPolling: true}),
+    db: initializeFirestore(app, {
+      experimentalForceLongPolling: true,
+      localCache: createFirestoreCache(),
+    }),
     functions: getFunctions(app, REGION),
   };
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRequestRelation} from '../../../../domain/messages/requests';
 import type {ProfileSummary} from '../../../../domain/profiles/types';
@@ -29,7 +29,10 @@ function RelationButton({profile}: Props): ReactElement {
   const sheet = useDisclosure();
   const conversationId = toUnorderedPairId(useAccount().id, profile.userId);
   const requests = useRequestPair(profile.userId);
-  const relation = getRequestRelation(requests);
+  const [hasSent, setHasSent] = useState(false);
+  // The command's reply can arrive before the listener has the new request.
+  const relation =
+    hasSent && !requests.outgoing ? 'sent' : getRequestRelation(requests);
   const actions = {
     none: sheet.open,
     received: sheet.open,
@@ -60,7 +63,13 @@ function RelationButton({profile}: Props): ReactElement {
             />
           </>
         ) : (
-          <RequestForm recipient={profile} onSent={sheet.close} />
+          <RequestForm
+            recipient={profile}
+            onSent={() => {
+              setHasSent(true);
+              sheet.close();
+            }}
+          />
         )}
       </Sheet>
     </>
