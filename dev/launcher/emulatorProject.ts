@@ -1,4 +1,4 @@
-import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {copyFile, mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import * as esbuild from 'esbuild';
 import {HOST} from '../environment';
@@ -8,10 +8,6 @@ import {registerCleanup} from './lifecycle';
 async function writeJson(filePath: string, value: unknown): Promise<void> {
   await mkdir(path.dirname(filePath), {recursive: true});
   await writeFile(filePath, JSON.stringify(value, null, 2));
-}
-
-export function readRules(): Promise<string> {
-  return readFile('firestore.rules', 'utf8');
 }
 
 async function buildFunctions(
@@ -68,7 +64,7 @@ export async function writeEmulatorProject(
     motd: {fetched: Date.now()},
     usage: false,
   });
-  await writeFile(path.join(directory, 'firestore.rules'), await readRules());
+  await copyFile('firestore.rules', path.join(directory, 'firestore.rules'));
   await buildFunctions(
     functionsEntryPath,
     path.join(directory, 'functions'),

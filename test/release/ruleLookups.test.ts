@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
+import {readFile} from 'node:fs/promises';
 import {describe, it} from 'node:test';
-import {readRules} from '../../dev/launcher/emulatorProject';
 import {countRuleLookups} from './ruleLookups';
 
 /** Production's limit. The emulator allows a query 20. */
@@ -24,7 +24,7 @@ describe('rule lookups', () => {
   });
 
   it('analyses every allow statement of the rules', async () => {
-    const source = await readRules();
+    const source = await readFile('firestore.rules', 'utf8');
     assert.equal(
       countRuleLookups(source).length,
       source.match(/^\s*allow /gm).length,
@@ -32,7 +32,7 @@ describe('rule lookups', () => {
   });
 
   it('finds no rule that needs more than 10', async () => {
-    const rules = countRuleLookups(await readRules());
+    const rules = countRuleLookups(await readFile('firestore.rules', 'utf8'));
     assert.deepEqual(
       rules.filter(({lookupCount}) => lookupCount > MAX_LOOKUPS),
       [],

@@ -7,8 +7,9 @@ import {
 } from '@tanstack/react-query';
 import {useContext, useEffect, useEffectEvent, useMemo} from 'react';
 import type {Refusal} from '../../../domain/refusal';
-import {MINUTE_MS, SECOND_MS} from '../../../domain/time';
+import {MINUTE_MS} from '../../../domain/time';
 import type {PagedResource, Resource} from '../../services/core/resources';
+import {DEFAULT_STALE_MS} from '../../services/offline/queryClient';
 import {useOfflineRefusal} from './useIsOnline';
 import {usePlatform} from './usePlatform';
 
@@ -26,7 +27,6 @@ export interface PagedResourceState<Item> extends ResourceState<Item[]> {
 }
 
 const MAX_AUTO_REFETCH_PAGES = 2;
-const STALE_MS = 2 * SECOND_MS;
 const LONG_LIST_STALE_MS = 30 * MINUTE_MS;
 const JOIN_RUNNING_REQUEST = {cancelRefetch: false};
 
@@ -89,7 +89,7 @@ export function usePagedResource<Item>(
     staleTime: ({state}) =>
       (state.data?.pages.length ?? 0) > MAX_AUTO_REFETCH_PAGES
         ? LONG_LIST_STALE_MS
-        : STALE_MS,
+        : DEFAULT_STALE_MS,
     meta: {isMirrored: resource?.isMirrored, isPaged: true},
   });
   const {error, hasNextPage, isFetching, isRefetching, isStale, refetch} =

@@ -9,6 +9,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
+export const DEFAULT_STALE_MS = 2 * SECOND_MS;
+
 /** Removes a query's data from memory and from the mirror if the server denied access to it. */
 export function dropRefusedData(
   queryCache: QueryCache,
@@ -37,7 +39,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: 'always',
         retry: false,
-        staleTime: 2 * SECOND_MS,
+        staleTime: DEFAULT_STALE_MS,
         // The session clears the cache. An eviction timer would keep its data in memory after that.
         gcTime: Infinity,
       },
